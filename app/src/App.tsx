@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function App(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { ApiError, buildHttpRequest, errorResponseSchema, type Endpoint } from '@keel/core';
+import axios from 'axios';
+import type { z } from 'zod';
+import { getServices } from '../services/services';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+
+interface CallOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
+/** Calls `endpoint` as the signed-in user, or as a guest. Rejects with an `ApiError`. */
+export async function callApi<Request extends z.ZodType, Response extends z.ZodType>(
+  endpoint: Endpoint<Request, Response>,
+  input: z.input<Request>,
+  { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {},
+): Promise<z.output<Response>> {
+  const response = await axios
+    .request<unknown>({
+      ...buildHttpRequest(endpoint, input),
+      baseURL: getServices().apiUrl,
+      headers: await getAuthorizationHeaders(),
+      timeout: timeoutMs,
+      signal,
+      validateStatus: null,
+    })
+    .catch(throwNetworkError);
+  if (response.status !== 200) throw parseErrorResponse(response.status, response.data);
+  const result = endpoint.response.safeParse(response.data);
+  if (result.success) return result.data;
+  throw new ApiError('service_unavailable', `Response of ${endpoint.path} violates its schema`);
+}
+
+export async function getAuthorizationHeaders(): Promise<Record<string, string>> {
+  const { auth } = getServices();
+  await auth.authStateReady();
+  const idToken = await auth.currentUser?.getIdToken().catch(throwNetworkError);
+  return idToken ? { Authorization: `Bearer ${idToken}` } : {};
+}
+
+export function parseErrorResponse(status: number, body: unknown): ApiError {
+  const error = errorResponseSchema.safeParse(body).data?.error;
+  if (error) return new ApiError(error.code, error.message);
+  // Google's front end answers these itself, without the API's error body.
+  const code = status === 413 ? 'request_too_large' : 'service_unavailable';
+  return new ApiError(code, `HTTP status ${status} without an error body`);
+}
+
+export function throwNetworkError(error: unknown): never {
+  throw new ApiError('network_unreachable', String(error));
+}

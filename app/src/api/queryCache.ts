@@ -1,0 +1,99 @@
+import type { Conversation } from '@keel/core';
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type InfiniteData,
+  type Query,
+} from '@tanstack/react-query';
+import { orderBy, throttle } from 'es-toolkit';
+import type { AccountResource } from '../session/accountResource';
+import { accountStorage } from '../storage/accountStorage';
+import { queryClient } from './queryClient';
+
+const STORAGE_KEY = 'queries';
+const SAVE_INTERVAL_MS = 1_000;
+
+/** Android reads at most 2 MB from one AsyncStorage row, and a character takes up to 3 bytes. */
+const MAX_STORED_LENGTH = 600_000;
+
+/** First element of the keys of the queries that are stored on the phone, by priority. */
+const PERSISTED_QUERY_NAMES: unknown[] = [
+  'user',
+  'appConfig',
+  'conversations',
+  'templates',
+  'savedPrompts',
+  'mediaAssets',
+  'memoryItems',
+  'messages',
+];
+
+/** Pages of a list that are stored. A refetch requests each page again, so this bounds both. */
+const PERSISTED_PAGE_COUNT = 2;
+
+function shouldPersistQuery({ queryKey: [name], state: { data } }: Query): boolean {
+  if (data === undefined || !PERSISTED_QUERY_NAMES.includes(name)) return false;
+  if (name !== 'messages') return true;
+  const [firstPage] = (data as InfiniteData<{ conversation: Conversation }>).pages;
+  return firstPage?.conversation.private === false;
+}
+
+function keepFirstPages(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return {
+    pages: pages.slice(0, PERSISTED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, PERSISTED_PAGE_COUNT),
+  };
+}
+
+/** Serialises the persisted queries, by priority and then recency, up to `MAX_STORED_LENGTH`. */
+export function serializeQueryCache(): string {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: shouldPersistQuery,
+    serializeData: keepFirstPages,
+  });
+  const sortedQueries = orderBy(
+    queries,
+    [
+      ({ queryKey }) => PERSISTED_QUERY_NAMES.indexOf(queryKey[0]),
+      ({ state }) => state.dataUpdatedAt,
+    ],
+    ['asc', 'desc'],
+  );
+  const serializedQueries: string[] = [];
+  let remainingLength = MAX_STORED_LENGTH;
+  for (const query of sortedQueries) {
+    const state = { ...query.state, status: 'success', error: null, isInvalidated: true };
+    const serializedQuery = JSON.stringify({ ...query, state });
+    if (serializedQuery.length > remainingLength) continue;
+    serializedQueries.push(serializedQuery);
+    remainingLength -= serializedQuery.length;
+  }
+  return `[${serializedQueries.join(',')}]`;
+}
+
+const saveQueryCache = throttle(
+  () => void accountStorage.setItem(STORAGE_KEY, serializeQueryCache()),
+  SAVE_INTERVAL_MS,
+);
+
+let unsubscribe: (() => void) | undefined;
+
+export const queryCacheResource: AccountResource = {
+  async start() {
+    const serializedQueries = await accountStorage.getItem(STORAGE_KEY);
+    const queries = JSON.parse(serializedQueries ?? '[]') as DehydratedState['queries'];
+    hydrate(queryClient, { queries, mutations: [] });
+    unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+      const hasNewData = event.type === 'updated' && event.action.type === 'success';
+      if (hasNewData || event.type === 'removed') saveQueryCache();
+    });
+  },
+  stop() {
+    unsubscribe?.();
+    saveQueryCache.cancel();
+    queryClient.clear();
+  },
+};

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ArtifactViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ChatsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CreditHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CreditsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DataExportScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function GoalDetailScreen(): null {
+  return null;
+}

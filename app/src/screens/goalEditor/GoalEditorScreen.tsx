@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function GoalEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function GoalSetupScreen(): null {
+  return null;
+}

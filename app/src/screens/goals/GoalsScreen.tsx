@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function GoalsScreen(): null {
+  return null;
+}

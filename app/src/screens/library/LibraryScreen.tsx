@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function LibraryScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MediaViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function MemoryScreen(): null {
+  return null;
+}

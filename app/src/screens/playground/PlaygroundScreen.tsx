@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PlaygroundScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TemplateFormScreen(): null {
+  return null;
+}

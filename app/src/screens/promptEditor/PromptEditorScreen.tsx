@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PromptEditorScreen(): null {
+  return null;
+}

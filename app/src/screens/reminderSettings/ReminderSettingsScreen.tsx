@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ReminderSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CodeEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function EmailSignInScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WelcomeScreen(): null {
+  return null;
+}

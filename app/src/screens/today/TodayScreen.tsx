@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function TodayScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WeeklyReviewScreen(): null {
+  return null;
+}

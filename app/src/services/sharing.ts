@@ -1,0 +1,11 @@
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  source: { url: string } | { text: string };
+}
+
+/** Opens the system's share sheet. Closing the sheet without sharing is not an error. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}

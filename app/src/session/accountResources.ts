@@ -1,0 +1,13 @@
+import { queryCacheResource } from '../api/queryCache';
+import { reminderResource } from '../reminders/reminderResource';
+import { chatResource } from '../stores/chat/chatResource';
+import { goalResource } from '../stores/goals/goalResource';
+import type { AccountResource } from './accountResource';
+
+/** In start order: a resource may read the state of those before it. */
+export const ACCOUNT_RESOURCES: AccountResource[] = [
+  queryCacheResource,
+  goalResource,
+  chatResource,
+  reminderResource,
+];

@@ -1,0 +1,4 @@
+import type { AccountResource } from '../../session/accountResource';
+
+// SCAFFOLD
+export const goalResource: AccountResource = { async start() {}, stop() {} };

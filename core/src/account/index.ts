@@ -1,0 +1,3 @@
+export * from './appConfig';
+export * from './endpoints';
+export * from './user';

@@ -1,0 +1,5 @@
+export * from './endpoints';
+export * from './persona';
+export * from './proposal';
+export * from './records';
+export * from './reply';

@@ -1,0 +1,18 @@
+export const LIMITS = {
+  messageLength: 100_000,
+  conversationTitleLength: 120,
+  displayNameLength: 60,
+  artifactBytes: 500 * 1024,
+  attachmentsPerMessage: 4,
+  attachmentBytes: 10 * 1024 * 1024,
+  goalTitleLength: 120,
+  goalReasonLength: 2_000,
+  taskTitleLength: 200,
+  contextNoteLength: 80,
+  activeGoals: 100,
+  openTasks: 5_000,
+  memoryTextLength: 500,
+  pinnedMemoryItems: 10,
+  paidRequestsPerMinute: 30,
+  provokedRefundsPerDay: 30,
+} as const;

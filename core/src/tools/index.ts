@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './pricing';
+export * from './records';
+export * from './toolRequest';

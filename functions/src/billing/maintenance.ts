@@ -1,0 +1,4 @@
+import type { MaintenanceTask } from '../jobs/job';
+
+// SCAFFOLD
+export const billingMaintenanceTasks: MaintenanceTask[] = [];

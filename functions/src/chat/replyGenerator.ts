@@ -1,0 +1,43 @@
+import type { Conversation, Message, ReplyFailure, ToolRequest } from '@keel/core';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ModelMessage } from '../services/model/modelProvider';
+import type { Services } from '../services/services';
+
+export interface ReplyContext {
+  services: Services;
+  userId: string;
+  conversation: Conversation;
+  /** The reply, whose credits are reserved. */
+  message: Message;
+  /** Text of the user message that the reply answers. */
+  prompt: string;
+  toolRequest: ToolRequest;
+  /** The artifact version that `prompt` revises. */
+  revisedArtifactId: string | null;
+  /** System context and history, ending with the user message. */
+  modelMessages: ModelMessage[];
+  /** Fires when the user stops the reply. */
+  signal: AbortSignal;
+  onText(delta: string): void;
+  onReasoning(delta: string): void;
+}
+
+export type ReplyContent = Partial<
+  Pick<Message, 'text' | 'truncation' | 'reasoning' | 'sources' | 'media' | 'artifact' | 'proposal'>
+>;
+
+interface OutcomeBase {
+  content: ReplyContent;
+  /** Adds the writes that must commit together with the Message. It must not read. */
+  writeRecords?(transaction: Transaction): void;
+}
+
+export type ReplyOutcome =
+  /** `cost` below the reserved price refunds the difference. */
+  | (OutcomeBase & { status: 'done'; cost?: number })
+  /** A media job owns the reply and settles it later. The conversation accepts new messages. */
+  | (OutcomeBase & { status: 'pending' })
+  | (OutcomeBase & { status: 'failed'; failure: ReplyFailure });
+
+/** Produces the reply for one tool. A thrown error fails the reply and refunds it. */
+export type ReplyGenerator = (context: ReplyContext) => Promise<ReplyOutcome>;

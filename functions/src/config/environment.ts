@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { parseConfig } from './parseConfig';
+
+const requiredString = z.string({ error: 'missing' });
+const requiredUrl = requiredString.pipe(z.url({ protocol: /^https?$/ }));
+const optionalUrl = requiredUrl.optional();
+
+const environmentSchema = z.object({
+  /** Public address of the `api` function, used in emailed links and OAuth redirects. */
+  API_URL: requiredUrl.transform((url) => url.replace(/\/$/, '')),
+  TERMS_URL: requiredUrl,
+  PRIVACY_URL: requiredUrl,
+  /** Key of the HMAC that protects sign-in codes and rate-limit identifiers. */
+  HASH_KEY: requiredString.min(32),
+
+  SMTP_HOST: requiredString,
+  SMTP_PORT: z.coerce.number().int().positive().default(465),
+  SMTP_USER: requiredString,
+  SMTP_PASSWORD: requiredString,
+  MAIL_FROM: requiredString,
+
+  GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_CLIENT_SECRET: z.string().optional(),
+  APPLE_CLIENT_ID: z.string().optional(),
+
+  CHECKOUT_URL_IOS: optionalUrl,
+  CHECKOUT_URL_ANDROID: optionalUrl,
+  BILLING_PORTAL_URL: optionalUrl,
+  BILLING_WEBHOOK_SECRET: requiredString,
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Parses the deployment's variables. An empty value counts as missing. */
+export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
+  const definedVariables = Object.entries(variables).filter(([, value]) => value);
+  return parseConfig('the environment', environmentSchema, Object.fromEntries(definedVariables));
+}

@@ -1,0 +1,65 @@
+import type { ReplyFailure, ToolAvailability } from '@keel/core';
+import type { z } from 'zod';
+
+export type ModelContentPart =
+  | { type: 'text'; text: string }
+  | { type: 'image'; mimeType: string; bytes: Buffer }
+  | { type: 'pdf'; fileName: string; bytes: Buffer };
+
+export type ModelMessage =
+  | { role: 'system' | 'assistant'; content: string }
+  | { role: 'user'; content: string | ModelContentPart[] };
+
+export interface ModelFunction {
+  name: string;
+  description: string;
+  parameters: z.ZodType;
+}
+
+export interface TextRequest {
+  capability: 'text' | 'thinking' | 'web';
+  messages: ModelMessage[];
+  maxOutputTokens: number;
+  /** Functions that the model may call. The `web` capability ignores them. */
+  functions?: ModelFunction[];
+  requiredFunctionName?: string;
+  signal?: AbortSignal;
+  onText?(delta: string): void;
+  onReasoning?(delta: string): void;
+}
+
+export interface TextResult {
+  /** `aborted` means that `signal` fired. With `refused`, `text` is the refusal. */
+  finishReason: 'completed' | 'length' | 'refused' | 'aborted';
+  text: string;
+  reasoning: string;
+  /** `arguments` is the model's unvalidated JSON text. */
+  functionCalls: { name: string; arguments: string }[];
+  sources: { title: string; url: string }[];
+}
+
+export interface JsonRequest<Result> {
+  /** Name of the response schema. */
+  name: string;
+  schema: z.ZodType<Result>;
+  messages: ModelMessage[];
+  maxOutputTokens: number;
+}
+
+/** Thrown by every `ModelProvider` method when the provider fails, stalls or drops the stream. */
+export class ModelError extends Error {
+  override name = 'ModelError';
+
+  constructor(
+    readonly failure: Extract<ReplyFailure, 'interrupted' | 'timeout' | 'overloaded' | 'refused'>,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface ModelProvider {
+  availability: ToolAvailability;
+  streamText(request: TextRequest): Promise<TextResult>;
+  generateJson<Result>(request: JsonRequest<Result>): Promise<Result>;
+}
