@@ -8,6 +8,7 @@ export const USER_COLLECTION_NAMES = [
   'conversations',
   'creditLedger',
   'exportJobs',
+  'goalCounters',
   'goals',
   'mediaAssets',
   'memoryItems',
