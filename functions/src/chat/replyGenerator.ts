@@ -1,5 +1,5 @@
 import type { Conversation, Message, ReplyFailure, ToolRequest } from '@keel/core';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { WriteBatch } from 'firebase-admin/firestore';
 import type { ModelMessage } from '../services/model/modelProvider';
 import type { Services } from '../services/services';
 
@@ -28,8 +28,8 @@ export type ReplyContent = Partial<
 
 interface OutcomeBase {
   content: ReplyContent;
-  /** Adds the writes that must commit together with the Message. It must not read. */
-  writeRecords?(transaction: Transaction): void;
+  /** Adds the writes that must commit together with the Message. */
+  writeRecords?(batch: WriteBatch): void;
 }
 
 export type ReplyOutcome =
