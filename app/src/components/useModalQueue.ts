@@ -1,0 +1,36 @@
+import { createContext, use, useEffect, useEffectEvent, useId } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+
+/** iOS dismisses a view controller asynchronously, and refuses to present another meanwhile. */
+const DISMISSAL_DELAY_MS = 60;
+
+type ModalQueue = StoreApi<{ modalIds: string[] }>;
+
+export function createModalQueue(): ModalQueue {
+  return createStore(() => ({ modalIds: [] as string[] }));
+}
+
+/** On iOS a view controller presents one modal at a time, so each modal has a queue of its own. */
+export const ModalQueueContext = createContext(createModalQueue());
+
+/**
+ * Queues the calling component while it is mounted, and returns true once it may present its modal.
+ * `onDismissed` runs after it has unmounted, when another modal or a system picker can be presented.
+ */
+export function useModalQueue(onDismissed?: () => void): boolean {
+  const queue = use(ModalQueueContext);
+  const modalId = useId();
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+
+  useEffect(() => {
+    queue.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
+    return () => {
+      setTimeout(() => {
+        queue.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
+        notifyDismissed();
+      }, DISMISSAL_DELAY_MS);
+    };
+  }, [queue, modalId]);
+
+  return useStore(queue, ({ modalIds }) => modalIds[0] === modalId);
+}
