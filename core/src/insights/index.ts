@@ -1,1 +1,4 @@
-export {};
+export * from './dailyCompletions';
+export * from './forecast';
+export * from './progressSeries';
+export * from './weeklyReview';
