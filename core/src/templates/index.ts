@@ -1,1 +1,4 @@
-export {};
+export * from './endpoints';
+export * from './renderTemplatePrompt';
+export * from './template';
+export * from './templateValues';
