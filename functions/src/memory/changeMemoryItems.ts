@@ -1,0 +1,98 @@
+import { ApiError, LIMITS, type MemoryContent, type MemoryItem } from '@keel/core';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getUserReference } from '../database/collections';
+import type { Services } from '../services/services';
+import { buildTextFields, getMemoryItems, type StoredMemoryItem } from './records';
+
+type ContentInput = MemoryContent & { itemId: string };
+
+export async function createMemoryItem(
+  { firestore, clock }: Services,
+  userId: string,
+  { itemId, kind, text }: ContentInput,
+): Promise<MemoryItem> {
+  const item: StoredMemoryItem = {
+    id: itemId,
+    kind,
+    ...buildTextFields(text),
+    attribute: null,
+    pinned: false,
+    origin: 'added',
+    sourceMessageId: null,
+    sourceConversationId: null,
+    updatedAt: clock.now().toISOString(),
+  };
+  await getMemoryItems(firestore, userId).doc(itemId).set(item);
+  return item;
+}
+
+export function updateMemoryItem(
+  { firestore, clock }: Services,
+  userId: string,
+  { itemId, kind, text }: ContentInput,
+): Promise<MemoryItem> {
+  const reference = getMemoryItems(firestore, userId).doc(itemId);
+  return firestore.runTransaction(async (transaction) => {
+    const previousItem = await requireMemoryItem(transaction, reference);
+    const item: StoredMemoryItem = {
+      ...previousItem,
+      kind,
+      ...buildTextFields(text),
+      attribute: null,
+      origin: previousItem.origin === 'added' ? 'added' : 'edited',
+      updatedAt: clock.now().toISOString(),
+    };
+    transaction.set(reference, item);
+    return item;
+  });
+}
+
+export function setMemoryItemPinned(
+  { firestore }: Services,
+  userId: string,
+  { itemId, pinned }: { itemId: string; pinned: boolean },
+): Promise<MemoryItem> {
+  const collection = getMemoryItems(firestore, userId);
+  return firestore.runTransaction(async (transaction) => {
+    const item = await requireMemoryItem(transaction, collection.doc(itemId));
+    if (pinned && !item.pinned) {
+      const { size } = await transaction.get(collection.where('pinned', '==', true).select());
+      if (size >= LIMITS.pinnedMemoryItems) {
+        throw new ApiError('pinned_memory_limit', `pinned: ${size} items are already pinned`);
+      }
+    }
+    transaction.update(collection.doc(itemId), { pinned });
+    return { ...item, pinned };
+  });
+}
+
+export async function deleteMemoryItem(
+  services: Services,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  await blockPendingExtractions(services, userId);
+  await getMemoryItems(services.firestore, userId).doc(itemId).delete();
+}
+
+export async function deleteAllMemoryItems(services: Services, userId: string): Promise<void> {
+  await blockPendingExtractions(services, userId);
+  await services.firestore.recursiveDelete(getMemoryItems(services.firestore, userId));
+}
+
+/** Excludes every message sent so far from extraction, which could restore a deleted item. */
+async function blockPendingExtractions(
+  { firestore, clock }: Services,
+  userId: string,
+): Promise<void> {
+  await getUserReference(firestore, userId).update({ memoryDeletedAt: clock.now().toISOString() });
+}
+
+async function requireMemoryItem(
+  transaction: Transaction,
+  reference: DocumentReference<StoredMemoryItem>,
+): Promise<StoredMemoryItem> {
+  const item = (await transaction.get(reference)).data();
+  if (!item) throw new ApiError('not_found', `itemId: no memory item ${reference.id}`);
+  return item;
+}
