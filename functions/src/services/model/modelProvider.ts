@@ -46,13 +46,21 @@ export interface JsonRequest<Result> {
   maxOutputTokens: number;
 }
 
-/** Thrown by every `ModelProvider` method when the provider fails, stalls or drops the stream. */
+export type VideoState =
+  { status: 'pending' | 'completed' } | { status: 'failed'; error: ModelError };
+
+/**
+ * Thrown by every `ModelProvider` method when the provider fails, stalls or drops the stream.
+ * With the failure `refused`, `message` is the provider's refusal text.
+ */
 export class ModelError extends Error {
   override name = 'ModelError';
 
   constructor(
     readonly failure: Extract<ReplyFailure, 'interrupted' | 'timeout' | 'overloaded' | 'refused'>,
     message: string,
+    /** HTTP status of the provider's response, if it sent one. */
+    readonly status?: number,
   ) {
     super(message);
   }
@@ -62,4 +70,11 @@ export interface ModelProvider {
   availability: ToolAvailability;
   streamText(request: TextRequest): Promise<TextResult>;
   generateJson<Result>(request: JsonRequest<Result>): Promise<Result>;
+  generateImage(prompt: string): Promise<Buffer>;
+  generateSpeech(script: string): Promise<Buffer>;
+  generateSoundEffect(prompt: string, durationSec: number): Promise<Buffer>;
+  /** Returns the provider's id of the new video job. */
+  startVideo(prompt: string): Promise<string>;
+  getVideoState(videoId: string): Promise<VideoState>;
+  downloadVideo(videoId: string): Promise<Buffer>;
 }

@@ -1,0 +1,3 @@
+export { createFakeMediaStore } from './fakeMediaStore';
+export { createFakeMediaStoreClient } from './fakeMediaStoreClient';
+export { createFakeMediaStoreRouter } from './fakeMediaStoreRouter';

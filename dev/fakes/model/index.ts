@@ -1,0 +1,2 @@
+export { createFakeModelClient, getFakeModelVariables } from './fakeModelClient';
+export { createFakeModelRouter } from './fakeModelRouter';
