@@ -1,4 +1,5 @@
 export interface SharedFile {
+  /** Must not contain a path separator. */
   fileName: string;
   mimeType: string;
   source: { url: string } | { text: string };

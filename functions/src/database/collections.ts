@@ -21,7 +21,12 @@ export const USER_COLLECTION_NAMES = [
 export type UserCollectionName = (typeof USER_COLLECTION_NAMES)[number];
 
 /** Top-level collections that belong to the server. */
-export const SERVER_COLLECTION_NAMES = ['jobs', 'rateCounters', 'signInCodes'] as const;
+export const SERVER_COLLECTION_NAMES = [
+  'appleTokens',
+  'jobs',
+  'rateCounters',
+  'signInCodes',
+] as const;
 export type ServerCollectionName = (typeof SERVER_COLLECTION_NAMES)[number];
 
 export interface StoredUser extends User {
@@ -31,6 +36,8 @@ export interface StoredUser extends User {
   recentRequestTimes: string[];
   /** Times of the user-provoked refunds of the last day. */
   recentRefundTimes: string[];
+  /** Time of the latest MemoryItem deletion. Earlier messages are never extracted from. */
+  memoryDeletedAt?: string;
   /** Set when account deletion starts. */
   deletedAt: string | null;
 }

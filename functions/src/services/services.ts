@@ -4,6 +4,7 @@ import type { Environment } from '../config/environment';
 import type { Mailer } from './mailer';
 import type { MediaStore } from './mediaStore';
 import type { ModelProvider } from './model/modelProvider';
+import type { OAuthClient } from './oauthClient';
 
 export interface Clock {
   now(): Date;
@@ -27,4 +28,5 @@ export interface Services {
   modelProvider: ModelProvider;
   mediaStore: MediaStore;
   mailer: Mailer;
+  oauthClient: OAuthClient;
 }
