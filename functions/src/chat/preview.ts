@@ -1,3 +1,4 @@
+import type { Message } from '@keel/core';
 import removeMarkdown from 'remove-markdown';
 import { truncateText } from '../truncateText';
 
@@ -6,10 +7,16 @@ const PREVIEW_LENGTH = 140;
 const MARKDOWN_PREFIX_LENGTH = 1_000;
 
 /** Returns the start of `text` as one line of at most `maxLength` UTF-16 units. */
-export function createPreview(text: string, maxLength = PREVIEW_LENGTH): string {
+export function truncateToLine(text: string, maxLength: number): string {
   return truncateText(text.replace(/\s+/g, ' ').trim(), maxLength);
 }
 
-export function createReplyPreview(markdown: string): string {
-  return createPreview(removeMarkdown(truncateText(markdown, MARKDOWN_PREFIX_LENGTH)));
+/** Returns the start of a message as one line of plain text, or else the name of its first file. */
+export function createMessagePreview(
+  { role, text, attachments }: Pick<Message, 'role' | 'text' | 'attachments'>,
+  maxLength = PREVIEW_LENGTH,
+): string {
+  const plainText =
+    role === 'user' ? text : removeMarkdown(truncateText(text, MARKDOWN_PREFIX_LENGTH));
+  return truncateToLine(plainText || (attachments[0]?.fileName ?? ''), maxLength);
 }

@@ -6,14 +6,14 @@ import {
   type ReportReason,
   type ToolRequest,
 } from '@keel/core';
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import type { Reservation } from '../credits/ledger';
 import { getUserCollection } from '../database/collections';
 import { readVersioned, type Versioned } from '../database/optimisticWrite';
 import type { Committed } from '../database/readChanges';
 import type { Services } from '../services/services';
 
-export interface StoredConversation extends Conversation, Committed {
+export interface ConversationState extends Conversation {
   /** Only a `provisional` title, cut from the first message, is replaced by a generated one. */
   titleSource: 'provisional' | 'generated' | 'user';
   /** The reply whose status is `streaming`. */
@@ -23,11 +23,13 @@ export interface StoredConversation extends Conversation, Committed {
   raisedDrift: Record<string, string>;
 }
 
+export type StoredConversation = ConversationState & Committed;
+
 /** What a user message asks for, beyond its text and tool. */
 export type Intent =
   | { type: 'chat' }
   | { type: 'extract_tasks'; sourceMessageId: string; goalId: string | null }
-  | { type: 'split_task'; goalId: string; taskId: string | null }
+  | { type: 'split_task'; goalId: string }
   | { type: 'revise_artifact'; artifactId: string };
 
 /** The request that a user message and each of its replies share. */
@@ -56,6 +58,7 @@ export interface StoredReply extends Message {
   shouldExtractMemory: boolean;
   /** Drift that a `pending` reply raises if it completes. */
   dueDrift: Message['driftingGoals'];
+  reportedAt?: string;
 }
 
 export type StoredMessage = StoredUserMessage | StoredReply;
@@ -68,7 +71,14 @@ export interface Report {
   reason: ReportReason;
   persona: PersonaKey;
   text: string;
+  mediaAssetId: string | null;
+  artifactId: string | null;
   createdAt: string;
+}
+
+export interface MessageLocation {
+  userId: string;
+  conversationId: string;
 }
 
 export function getConversationCollection(
@@ -112,6 +122,19 @@ export async function requireConversation(
   return conversation;
 }
 
+/** Reads a message of the conversation `conversationId`, or throws `not_found`. */
+export async function requireMessage(
+  { firestore }: Services,
+  { userId, conversationId }: MessageLocation,
+  messageId: string,
+): Promise<StoredMessage> {
+  const message = (await getMessageCollection(firestore, userId).doc(messageId).get()).data();
+  if (message?.conversationId !== conversationId) {
+    throw new ApiError('not_found', `messageId: no message ${messageId} in the conversation`);
+  }
+  return message;
+}
+
 export async function readReply(
   { firestore }: Services,
   userId: string,
@@ -126,12 +149,12 @@ export async function readTurnReplies(
   { firestore }: Services,
   userId: string,
   userMessageId: string,
-): Promise<{ record: StoredMessage; reference: DocumentReference }[]> {
+): Promise<StoredMessage[]> {
   const { docs } = await getMessageCollection(firestore, userId)
     .where('turn.userMessageId', '==', userMessageId)
     .where('role', '==', 'assistant')
     .get();
-  return docs.map((document) => ({ record: document.data(), reference: document.ref }));
+  return docs.map((document) => document.data());
 }
 
 /** Reads a reply of a readable conversation, or throws `not_found`. */

@@ -6,9 +6,11 @@ import { readVersioned, runOptimisticWrite } from '../database/optimisticWrite';
 import { enqueueJob } from '../jobs/job';
 import type { Services } from '../services/services';
 import { truncateText } from '../truncateText';
-import { createReplyPreview } from './preview';
+import { createMessagePreview } from './preview';
 import {
   getConversationCollection,
+  getMessageCollection,
+  isConversationReadable,
   isRunning,
   readReply,
   readTurnReplies,
@@ -38,7 +40,7 @@ const PROVOKED_FAILURES: (ReplyFailure | null)[] = [
 
 /**
  * Stores the outcome of a `streaming` or `pending` reply together with its refund and follow-up
- * jobs. Returns false, and writes nothing, if the reply is already settled or no longer exists.
+ * jobs. Returns false, and writes nothing, if the reply is already settled or cannot be delivered.
  */
 export function settleReply(
   services: Services,
@@ -50,7 +52,7 @@ export function settleReply(
     const reply = await readReply(services, userId, messageId);
     if (!reply || !isRunning(reply.record)) return false;
     const { conversationId, replacesMessageId, turn, tool, reservation } = reply.record;
-    const [user, conversation, replacedReplies] = await Promise.all([
+    const [user, conversation, turnReplies] = await Promise.all([
       readVersioned(getUserReference(firestore, userId)),
       readVersioned(getConversationCollection(firestore, userId).doc(conversationId)),
       replacesMessageId && outcome.status === 'done'
@@ -58,6 +60,9 @@ export function settleReply(
         : [],
     ]);
     if (!user || user.record.deletedAt || !conversation) return false;
+    // The deletion of the conversation fails and refunds the reply.
+    const isReadable = isConversationReadable(conversation.record, services.clock.now());
+    if (!isReadable && outcome.status !== 'failed') return false;
 
     const settledReply = applyOutcome(
       { ...reply.record, dueDrift: dueDrift ?? reply.record.dueDrift },
@@ -77,8 +82,8 @@ export function settleReply(
       const isProvoked = PROVOKED_FAILURES.includes(settledReply.failure);
       refundCredits(services, batch, user, { messageId, tool, amount, reservation, isProvoked });
     }
-    for (const { record, reference } of replacedReplies) {
-      if (!isRunning(record)) batch.delete(reference);
+    for (const replacedReply of turnReplies.filter((message) => !isRunning(message))) {
+      batch.delete(getMessageCollection(firestore, userId).doc(replacedReply.id));
     }
     enqueueFollowUpJobs(services, batch, userId, conversation.record, settledReply);
     return true;
@@ -142,12 +147,11 @@ function getConversationChanges(
   const isPreviewed =
     reply.status === 'done' &&
     conversation.lastUserMessageId === userMessageId &&
-    !conversation.private &&
-    !conversation.deletedAt;
+    !conversation.private;
   return {
     activeReplyId: conversation.activeReplyId === reply.id ? null : conversation.activeReplyId,
     raisedDrift: { ...conversation.raisedDrift, ...raisedDrift },
-    preview: (isPreviewed && createReplyPreview(reply.text)) || conversation.preview,
+    preview: (isPreviewed && createMessagePreview(reply)) || conversation.preview,
   };
 }
 
@@ -158,7 +162,7 @@ function enqueueFollowUpJobs(
   conversation: StoredConversation,
   reply: StoredReply,
 ): void {
-  if (reply.status !== 'done' || conversation.private || conversation.deletedAt) return;
+  if (reply.status !== 'done' || conversation.private) return;
   const target = { userId, recordId: reply.turn.userMessageId };
   if (reply.shouldExtractMemory) enqueueJob(services, batch, { ...target, type: 'extract_memory' });
   if (conversation.titleSource === 'provisional') {

@@ -1,0 +1,76 @@
+import { MODEL_BUDGET } from '../../config/modelBudget';
+import type { StoredUser } from '../../database/collections';
+import type { ModelMessage } from '../../services/model/modelProvider';
+import type { Services } from '../../services/services';
+import {
+  requireMessage,
+  type ConversationState,
+  type StoredMessage,
+  type StoredReply,
+  type StoredUserMessage,
+} from '../records';
+import { EXTRACT_TASKS_PREFIX } from '../planTurn';
+import { describeMessage, fitHistory, readHistory } from './history';
+import { buildSystemMessage } from './systemMessage';
+import { readUserData, type UserData } from './userData';
+
+/** The stored records that one reply is generated from. */
+export interface ContextRecords {
+  userMessage: StoredMessage;
+  /** The message that "Turn into tasks" was chosen on. */
+  sourceMessage: StoredMessage | null;
+  history: StoredMessage[];
+  userData: UserData;
+}
+
+interface ContextRequest {
+  user: StoredUser;
+  conversation: ConversationState;
+  reply: StoredReply;
+  /** Null when the user message is already stored. */
+  userMessage: StoredUserMessage | null;
+}
+
+/** Reads in one parallel round trip. None of the records depends on the reply's reservation. */
+export async function readContextRecords(
+  services: Services,
+  { user, conversation, reply, userMessage: newUserMessage }: ContextRequest,
+): Promise<ContextRecords> {
+  const { conversationId, turn } = reply;
+  const location = { userId: user.authId, conversationId };
+  const [userMessage, sourceMessage, history, userData] = await Promise.all([
+    newUserMessage ?? requireMessage(services, location, turn.userMessageId),
+    turn.intent.type === 'extract_tasks'
+      ? requireMessage(services, location, turn.intent.sourceMessageId)
+      : null,
+    readHistory(services, user.authId, reply),
+    readUserData(services, user, conversation, turn),
+  ]);
+  return { userMessage, sourceMessage, history, userData };
+}
+
+export async function buildModelMessages(
+  services: Services,
+  user: StoredUser,
+  reply: StoredReply,
+  { userMessage, sourceMessage, history, userData }: ContextRecords,
+): Promise<ModelMessage[]> {
+  const text = sourceMessage
+    ? `${EXTRACT_TASKS_PREFIX}\n${describeMessage(sourceMessage)}`
+    : userMessage.text;
+  const entries = [
+    { ...userMessage, text },
+    ...fitHistory(history, MODEL_BUDGET.historyCharacterCount - text.length),
+  ];
+  // The output of the other tools is a file, which must not contain the pushback.
+  const isConversational = ['none', 'thinking', 'web'].includes(reply.tool);
+  const systemMessage = buildSystemMessage({
+    persona: reply.persona,
+    userData: isConversational ? userData : { ...userData, dueDrift: [] },
+    timeZone: user.timeZone,
+  });
+  return [
+    systemMessage,
+    ...entries.toReversed().map(({ role, text }) => ({ role, content: text })),
+  ];
+}

@@ -1,0 +1,61 @@
+import { differenceInSeconds } from 'date-fns';
+import { MODEL_BUDGET } from '../config/modelBudget';
+import {
+  buildProposal,
+  introduceProposal,
+  PROPOSE_CHANGES_FUNCTION,
+  type ProposalContext,
+} from './proposals';
+import type { ReplyContext, ReplyOutcome } from './replyGenerator';
+
+/** Generates a reply with no tool or with intense thinking. Either can carry a proposal. */
+export async function generateTextReply(
+  { services, toolRequest, modelMessages, signal, onText, onReasoning }: ReplyContext,
+  proposalContext: ProposalContext,
+): Promise<ReplyOutcome> {
+  const { intent } = proposalContext;
+  const isThinking = toolRequest.tool === 'thinking';
+  const requiresProposal = intent.type === 'extract_tasks' || intent.type === 'split_task';
+  const startTime = services.clock.now();
+  let firstTextTime: Date | undefined;
+
+  const result = await services.modelProvider.streamText({
+    capability: isThinking ? 'thinking' : 'text',
+    messages: modelMessages,
+    maxOutputTokens: isThinking
+      ? MODEL_BUDGET.thinkingOutputTokenCount
+      : MODEL_BUDGET.textOutputTokenCount,
+    functions: [PROPOSE_CHANGES_FUNCTION],
+    requiredFunctionName: requiresProposal ? PROPOSE_CHANGES_FUNCTION.name : undefined,
+    signal,
+    onText(delta) {
+      firstTextTime ??= services.clock.now();
+      onText(delta);
+    },
+    onReasoning: isThinking ? onReasoning : undefined,
+  });
+
+  const { finishReason } = result;
+  const text = result.text.trim() && result.text;
+  const durationSec = differenceInSeconds(firstTextTime ?? services.clock.now(), startTime);
+  const reasoning = isThinking
+    ? { text: result.reasoning, durationSec: Math.max(1, durationSec) }
+    : null;
+  if (finishReason === 'refused')
+    return { status: 'failed', failure: 'refused', content: { text } };
+  if (finishReason === 'aborted') {
+    return text
+      ? { status: 'done', content: { text, reasoning, truncation: 'stopped' } }
+      : { status: 'failed', failure: 'stopped', content: {} };
+  }
+
+  const proposal = buildProposal(result.functionCalls, proposalContext);
+  const truncation = finishReason === 'length' ? 'length' : null;
+  if (proposal) {
+    const introduction = text || introduceProposal(proposal, intent);
+    return { status: 'done', content: { text: introduction, reasoning, truncation, proposal } };
+  }
+  if (requiresProposal) return { status: 'failed', failure: 'no_tasks_found', content: {} };
+  if (!text) return { status: 'failed', failure: 'interrupted', content: {} };
+  return { status: 'done', content: { text, reasoning, truncation } };
+}

@@ -1,0 +1,104 @@
+import { ApiError } from '@keel/core';
+import { addSeconds } from 'date-fns';
+import { runOptimisticWrite } from '../database/optimisticWrite';
+import { describeError } from '../services/describeError';
+import type { Services } from '../services/services';
+import {
+  getMessageCollection,
+  isRunning,
+  readReply,
+  requireReply,
+  type StoredMessage,
+  type StoredReply,
+} from './records';
+import type { ReplyContent } from './replyGenerator';
+import { limitContent, settleReply, type ReplyTarget } from './settleReply';
+
+const LEASE_DURATION_SEC = 30;
+const RENEWAL_INTERVAL_MS = 3_000;
+const MEDIA_TOOLS = ['image', 'video', 'audio'];
+
+export interface Lease {
+  /** Fires when the user stops the reply, or when another request settles or deletes it. */
+  signal: AbortSignal;
+  release(): void;
+}
+
+export function getLeaseExpiry(now: Date): string {
+  return addSeconds(now, LEASE_DURATION_SEC).toISOString();
+}
+
+/** Renews the lease of a streaming reply, storing its partial content, and watches it for Stop. */
+export function holdLease(
+  services: Services,
+  target: ReplyTarget,
+  getPartialContent: () => ReplyContent,
+): Lease {
+  const controller = new AbortController();
+  const abortIfEnded = (reply: StoredMessage | undefined): void => {
+    if (!isStreamingReply(reply) || reply.isStopRequested) controller.abort();
+  };
+  const logError = (error: unknown): void => {
+    services.logger.warn('Reply lease update failed', { ...target, ...describeError(error) });
+  };
+  // Stop can arrive at any instance, so it travels through the stored Message.
+  const unsubscribe = getMessageCollection(services.firestore, target.userId)
+    .doc(target.messageId)
+    .onSnapshot((snapshot) => abortIfEnded(snapshot.data()), logError);
+  const renewalTimer = setInterval(() => {
+    renewLease(services, target, getPartialContent).then(abortIfEnded, logError);
+  }, RENEWAL_INTERVAL_MS);
+  return {
+    signal: controller.signal,
+    release() {
+      clearInterval(renewalTimer);
+      unsubscribe();
+    },
+  };
+}
+
+/** Asks the function that generates the reply to stop. A finished reply is left as it is. */
+export function requestStop(services: Services, { userId, messageId }: ReplyTarget): Promise<void> {
+  return runOptimisticWrite(services.firestore, async (batch) => {
+    const { record, reference } = (await requireReply(services, userId, messageId)).reply;
+    if (isRunning(record) && MEDIA_TOOLS.includes(record.tool)) {
+      throw new ApiError('conflict', `A reply with tool ${record.tool} cannot be stopped`);
+    }
+    if (record.status === 'streaming') batch.update(reference, { isStopRequested: true });
+  });
+}
+
+/** Fails and refunds `reply` if its function has stopped renewing. Returns whether it expired. */
+export async function failReplyIfLeaseExpired(
+  services: Services,
+  userId: string,
+  { id, leaseExpiresAt }: StoredReply,
+): Promise<boolean> {
+  if (!leaseExpiresAt || leaseExpiresAt > services.clock.now().toISOString()) return false;
+  await settleReply(
+    services,
+    { userId, messageId: id },
+    { status: 'failed', failure: 'interrupted', content: {} },
+  );
+  return true;
+}
+
+function renewLease(
+  services: Services,
+  { userId, messageId }: ReplyTarget,
+  getPartialContent: () => ReplyContent,
+): Promise<StoredReply | undefined> {
+  return runOptimisticWrite(services.firestore, async (batch) => {
+    const reply = await readReply(services, userId, messageId);
+    if (reply?.record.status === 'streaming') {
+      const leaseExpiresAt = getLeaseExpiry(services.clock.now());
+      const changes = { ...limitContent(getPartialContent()), leaseExpiresAt };
+      batch.update(reply.reference, changes, reply.precondition);
+    }
+    return reply?.record;
+  });
+}
+
+function isStreamingReply(message: StoredMessage | undefined): message is StoredReply {
+  return message?.status === 'streaming';
+}

@@ -1,0 +1,149 @@
+import { ApiError, getRequiredCapability, type ReplyRequest } from '@keel/core';
+import { noop } from 'es-toolkit';
+import type { WriteBatch } from 'firebase-admin/firestore';
+import { getUsageEntryReference, reserveCredits } from '../credits/ledger';
+import { getUserReference, type StoredUser } from '../database/collections';
+import { readVersioned, runOptimisticWrite, type Versioned } from '../database/optimisticWrite';
+import { stampCommitTime } from '../database/readChanges';
+import type { Services } from '../services/services';
+import { readContextRecords, type ContextRecords } from './context/modelContext';
+import { planTurn, requireGoal, type TurnPlan } from './planTurn';
+import {
+  getConversationCollection,
+  getMessageCollection,
+  isConversationReadable,
+  readReply,
+  type StoredConversation,
+} from './records';
+import { failReplyIfLeaseExpired } from './replyLease';
+import { buildTurnRecords, type TurnRecords } from './turnRecords';
+
+export interface StartedReply extends TurnRecords {
+  user: StoredUser;
+  /** The balance after the reservation. */
+  credits: number;
+  /** Read in parallel with the commit of the reservation, which saves a round trip. */
+  contextRecords: Promise<ContextRecords>;
+}
+
+/**
+ * Reserves the credits and stores the messages of `request` in one commit. Returns null if the
+ * request id was already accepted. A thrown `ApiError` means that nothing was stored.
+ */
+export async function startReply(
+  services: Services,
+  userId: string,
+  request: ReplyRequest,
+): Promise<StartedReply | null> {
+  try {
+    return await runOptimisticWrite(services.firestore, (batch) =>
+      addTurn(services, batch, userId, request),
+    );
+  } catch (error) {
+    // The first of two requests with one id can fail the second in any check, the balance included.
+    if (error instanceof ApiError && (await isAccepted(services, userId, request))) return null;
+    throw error;
+  }
+}
+
+async function addTurn(
+  services: Services,
+  batch: WriteBatch,
+  userId: string,
+  request: ReplyRequest,
+): Promise<StartedReply> {
+  const { firestore, clock } = services;
+  const { requestId, conversationId } = request;
+  const messages = getMessageCollection(firestore, userId);
+  const conversationReference = getConversationCollection(firestore, userId).doc(conversationId);
+  const [user, conversation, plan, isRepeated, existingMessage] = await Promise.all([
+    readVersioned(getUserReference(firestore, userId)),
+    readConversation(services, userId, request),
+    planTurn(services, userId, request),
+    isAccepted(services, userId, request),
+    messages.doc(requestId).get(),
+  ]);
+  if (!user || user.record.deletedAt) {
+    throw new ApiError('account_deleted', `User ${userId} is being deleted`);
+  }
+  if (isRepeated || existingMessage.exists) {
+    throw new ApiError('conflict', `requestId: ${requestId} is already in use`);
+  }
+  assertToolAccepts(services, plan);
+  if (conversation) await assertConversationAccepts(services, userId, conversation.record, plan);
+
+  const charge = { messageId: requestId, tool: plan.toolRequest.tool, amount: plan.price };
+  const { reservation, credits } = reserveCredits(services, batch, user, charge);
+  const records = buildTurnRecords({
+    request,
+    plan,
+    conversation: conversation?.record,
+    reservation,
+    isMemoryPaused: user.record.memoryPaused,
+    now: clock.now(),
+  });
+  const conversationFields = { ...records.conversation, ...stampCommitTime() };
+  if (conversation) {
+    batch.update(conversationReference, conversationFields, conversation.precondition);
+  } else {
+    batch.create(conversationReference, conversationFields);
+  }
+  if (records.userMessage) batch.set(messages.doc(records.userMessage.id), records.userMessage);
+  batch.create(messages.doc(requestId), records.reply);
+  for (const replyId of plan.obsoleteReplyIds) batch.delete(messages.doc(replyId));
+
+  const contextRecords = readContextRecords(services, { ...records, user: user.record });
+  // Nothing awaits the promise if the commit fails.
+  contextRecords.catch(noop);
+  return { ...records, user: user.record, credits, contextRecords };
+}
+
+async function isAccepted(
+  { firestore }: Services,
+  userId: string,
+  { requestId }: ReplyRequest,
+): Promise<boolean> {
+  return (await getUsageEntryReference(firestore, userId, requestId).get()).exists;
+}
+
+/** Reads the conversation of `request`. If it is new, checks that its attached goal exists. */
+async function readConversation(
+  services: Services,
+  userId: string,
+  { conversationId, newConversation }: ReplyRequest,
+): Promise<Versioned<StoredConversation> | undefined> {
+  const goalId = newConversation?.goalId;
+  const [conversation, [goalResult]] = await Promise.all([
+    readVersioned(getConversationCollection(services.firestore, userId).doc(conversationId)),
+    Promise.allSettled([goalId && requireGoal(services, userId, goalId)]),
+  ]);
+  if (!conversation && goalResult.status === 'rejected') throw goalResult.reason;
+  return conversation;
+}
+
+function assertToolAccepts({ modelProvider }: Services, plan: TurnPlan): void {
+  const capability = getRequiredCapability(plan.toolRequest);
+  if (!modelProvider.availability[capability]) {
+    throw new ApiError('tool_unavailable', `No model is configured for ${capability}`);
+  }
+}
+
+async function assertConversationAccepts(
+  services: Services,
+  userId: string,
+  conversation: StoredConversation,
+  plan: TurnPlan,
+): Promise<void> {
+  const { id, activeReplyId, lastUserMessageId } = conversation;
+  if (!isConversationReadable(conversation, services.clock.now())) {
+    throw new ApiError('not_found', `conversationId: no conversation ${id}`);
+  }
+  if (plan.type === 'prompt' && plan.isEdit && plan.userMessageId !== lastUserMessageId) {
+    throw new ApiError('conflict', 'action.messageId: only the last user message can be edited');
+  }
+  const activeReply = activeReplyId && (await readReply(services, userId, activeReplyId));
+  if (!activeReply || activeReply.record.status !== 'streaming') return;
+  // Failing the reply changes the conversation, so this attempt's commit fails and is repeated.
+  if (await failReplyIfLeaseExpired(services, userId, activeReply.record)) return;
+  throw new ApiError('reply_in_progress', `Reply ${activeReplyId} is streaming`);
+}
