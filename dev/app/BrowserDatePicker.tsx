@@ -1,2 +1,38 @@
-// SCAFFOLD
-export const BrowserDatePicker = (): null => null;
+import { useState, type ReactElement } from 'react';
+import { DatePickerFrame } from '../../app/src/components/goals/DatePickerFrame';
+import type { DatePickerProps } from '../../app/src/services/datePicker';
+import { fontFamilies, radii, typography, useTheme } from '../../app/src/theme';
+
+/** Stands in for the native picker in the browser preview. HTML uses the same value formats. */
+export function BrowserDatePicker({
+  mode,
+  initialValue,
+  onConfirm,
+  onCancel,
+}: DatePickerProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const [draftValue, setDraftValue] = useState(initialValue);
+
+  return (
+    <DatePickerFrame onConfirm={() => onConfirm(draftValue || initialValue)} onCancel={onCancel}>
+      <input
+        type={mode}
+        aria-label={mode === 'date' ? 'Chosen date' : 'Chosen time'}
+        max={mode === 'date' ? '9999-12-31' : undefined}
+        value={draftValue}
+        onChange={(event) => setDraftValue(event.target.value)}
+        style={{
+          marginTop: 8,
+          padding: 12,
+          border: `1px solid ${colors.controlBorder}`,
+          borderRadius: radii.tile,
+          background: colors.background,
+          color: colors.text,
+          colorScheme: scheme,
+          fontFamily: fontFamilies.regular,
+          fontSize: typography.body.fontSize,
+        }}
+      />
+    </DatePickerFrame>
+  );
+}
