@@ -25,7 +25,7 @@ export async function readChanges<StoredRecord extends Committed>(
   { cursor, pageSize }: { cursor: string | undefined; pageSize: number },
 ): Promise<Changes<StoredRecord>> {
   const orderedQuery = query.orderBy('committedAt').orderBy(FieldPath.documentId());
-  const pageQuery = cursor ? orderedQuery.startAfter(...parseCursor(cursor)) : orderedQuery;
+  const pageQuery = cursor ? orderedQuery.startAfter(...parseChangeCursor(cursor)) : orderedQuery;
   const { docs } = await pageQuery.limit(pageSize).get();
   const lastDocument = docs.at(-1);
   return {
@@ -39,7 +39,7 @@ function formatCursor({ seconds, nanoseconds }: Timestamp, documentId: string): 
   return `${seconds}.${nanoseconds}_${documentId}`;
 }
 
-function parseCursor(cursor: string): [committedAt: Timestamp, documentId: string] {
+export function parseChangeCursor(cursor: string): [committedAt: Timestamp, documentId: string] {
   const [, seconds, nanoseconds, documentId] = CURSOR_PATTERN.exec(cursor) ?? [];
   if (!documentId) throw new ApiError('invalid_request', 'cursor: not a change cursor');
   return [new Timestamp(Number(seconds), Number(nanoseconds)), documentId];

@@ -1,0 +1,128 @@
+import {
+  compareByPosition,
+  getLastProgressAt,
+  isGoalEdit,
+  isOpenTask,
+  type Goal,
+  type Mutation,
+  type Rejection,
+  type Task,
+} from '@keel/core';
+import { compact, isEqual, partition, pick, uniq } from 'es-toolkit';
+import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { stampCommitTime } from '../database/readChanges';
+import { MutationBatch, type BatchRecords } from './MutationBatch';
+import {
+  getGoalCollection,
+  getTaskCollection,
+  getUsageReference,
+  selectCompletedTasks,
+  selectOpenTasks,
+  type MergedGoal,
+  type StoredTask,
+} from './records';
+
+interface MutationResult {
+  /** The current state of every existing record that the mutations name. */
+  goals: Goal[];
+  tasks: Task[];
+  rejections: Rejection[];
+}
+
+interface TransactionContext {
+  firestore: Firestore;
+  userId: string;
+  transaction: Transaction;
+}
+
+/**
+ * Applies at most `MAX_MUTATIONS_PER_SYNC` mutations in one transaction. It is the only writer of
+ * goals and tasks, because it maintains their counts and derived fields.
+ */
+export async function applyMutations(
+  firestore: Firestore,
+  { userId, mutations, now }: { userId: string; mutations: Mutation[]; now: Date },
+): Promise<MutationResult> {
+  if (mutations.length === 0) return { goals: [], tasks: [], rejections: [] };
+  return firestore.runTransaction(async (transaction) => {
+    const context = { firestore, userId, transaction };
+    const stored = await readNamedRecords(context, mutations);
+    const batch = new MutationBatch(stored, now);
+    for (const mutation of mutations) batch.apply(mutation);
+    const tasks = [...batch.tasks.values()];
+    const goals = await Promise.all(
+      [...batch.goals.values()].map((goal) => deriveGoalFields(context, goal, stored, tasks)),
+    );
+
+    for (const goal of goals.filter((goal) => !isEqual(goal, stored.goals.get(goal.id)))) {
+      const reference = getGoalCollection(firestore, userId).doc(goal.id);
+      transaction.set(reference, { ...goal, ...stampCommitTime() });
+    }
+    for (const task of tasks.filter((task) => task !== stored.tasks.get(task.id))) {
+      const reference = getTaskCollection(firestore, userId).doc(task.id);
+      transaction.set(reference, { ...task, ...stampCommitTime() });
+    }
+    // Always writing this document serialises a user's syncs, so their commit times are ordered.
+    transaction.set(getUsageReference(firestore, userId), batch.usage);
+    return { goals, tasks, rejections: batch.rejections };
+  });
+}
+
+async function readNamedRecords(
+  { firestore, userId, transaction }: TransactionContext,
+  mutations: Mutation[],
+): Promise<BatchRecords> {
+  const [goalMutations, taskMutations] = partition(mutations, (mutation) => isGoalEdit(mutation));
+  const usageSnapshot = await transaction.get(getUsageReference(firestore, userId));
+  const taskIds = taskMutations.map((mutation) => mutation.recordId);
+  const tasks = await readRecords(transaction, getTaskCollection(firestore, userId), taskIds);
+  const goalIds = compact([
+    ...goalMutations.map((mutation) => mutation.recordId),
+    ...mutations.map(({ fields }) => ('goalId' in fields ? fields.goalId : null)),
+    ...[...tasks.values()].map((task) => task.goalId),
+  ]);
+  const goals = await readRecords(transaction, getGoalCollection(firestore, userId), goalIds);
+  return { goals, tasks, usage: usageSnapshot.data() ?? { activeGoalCount: 0, openTaskCount: 0 } };
+}
+
+async function readRecords<StoredRecord>(
+  transaction: Transaction,
+  collection: CollectionReference<StoredRecord>,
+  ids: string[],
+): Promise<Map<string, StoredRecord>> {
+  if (ids.length === 0) return new Map();
+  const snapshots = await transaction.getAll(...uniq(ids).map((id) => collection.doc(id)));
+  return new Map(
+    snapshots.flatMap((snapshot) => {
+      const record = snapshot.data();
+      return record ? [[snapshot.id, record]] : [];
+    }),
+  );
+}
+
+/** Sets `nextTask` and `lastProgressAt`. The reads grow with the batch, not with the goal. */
+async function deriveGoalFields(
+  { firestore, userId, transaction }: TransactionContext,
+  goal: MergedGoal,
+  stored: BatchRecords,
+  batchTasks: Task[],
+): Promise<MergedGoal> {
+  // A query does not see the batch's writes, so it must read past the tasks that the batch replaces.
+  const replacedCount = [...stored.tasks.values()].filter((task) => task.goalId === goal.id).length;
+  const readUnchangedTasks = async (query: Query<StoredTask>): Promise<Task[]> => {
+    const { docs } = await transaction.get(query.limit(replacedCount + 1));
+    return docs.filter(({ id }) => !stored.tasks.has(id)).map((document) => document.data());
+  };
+  const goalTasks = getTaskCollection(firestore, userId).where('goalId', '==', goal.id);
+  const unchangedTasks = await Promise.all([
+    readUnchangedTasks(selectOpenTasks(goalTasks).orderBy('position')),
+    readUnchangedTasks(selectCompletedTasks(goalTasks)),
+  ]);
+  const tasks = [...unchangedTasks.flat(), ...batchTasks.filter((task) => task.goalId === goal.id)];
+  const [nextTask] = tasks.filter(isOpenTask).sort(compareByPosition);
+  return {
+    ...goal,
+    nextTask: nextTask ? pick(nextTask, ['id', 'title', 'dueDate']) : null,
+    lastProgressAt: getLastProgressAt(goal.activatedAt, tasks),
+  };
+}
