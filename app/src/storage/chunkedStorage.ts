@@ -1,0 +1,129 @@
+import { range } from 'es-toolkit';
+import { accountStorage } from './accountStorage';
+
+type StorageEntry = [key: string, value: string];
+
+interface ChunkedStorageOptions<Item> {
+  name: string;
+  /** Part of the stored format: it decides which row holds an item. */
+  bucketCount: number;
+  /** Must return a single line. The default is JSON. */
+  serialize?: (item: Item) => string;
+  deserialize?: (line: string) => Item;
+}
+
+interface Bucket {
+  key: string;
+  lineById: Map<string, string>;
+  byteCount: number;
+}
+
+const textEncoder = new TextEncoder();
+
+function hashId(id: string): number {
+  let hash = 0;
+  for (let index = 0; index < id.length; index++) hash = (hash * 31 + id.charCodeAt(index)) >>> 0;
+  return hash;
+}
+
+/**
+ * Stores items in a fixed number of account storage rows, one item a line. No row approaches
+ * Android's 2 MB limit, and saving a change rewrites only the row that holds the item.
+ */
+export class ChunkedStorage<Item extends { id: string }> {
+  private readonly buckets: Bucket[];
+  private readonly changedBuckets = new Set<Bucket>();
+  private readonly serialize: (item: Item) => string;
+  private readonly deserialize: (line: string) => Item;
+  private totalByteCount = 0;
+
+  constructor({ name, bucketCount, serialize, deserialize }: ChunkedStorageOptions<Item>) {
+    this.buckets = range(bucketCount).map((index) => ({
+      key: `${name}/${index}`,
+      lineById: new Map(),
+      byteCount: 0,
+    }));
+    this.serialize = serialize ?? JSON.stringify;
+    this.deserialize = deserialize ?? JSON.parse;
+  }
+
+  /** UTF-8 size of the rows at the latest load or save. */
+  get byteCount(): number {
+    return this.totalByteCount;
+  }
+
+  /** Returns the stored items in no particular order. Call it once, before any change. */
+  async load(): Promise<Item[]> {
+    const rows = await accountStorage.getItems(this.buckets.map((bucket) => bucket.key));
+    return this.buckets.flatMap((bucket, index) => {
+      const row = rows[index];
+      if (!row) return [];
+      this.measureRow(bucket, row);
+      return row.split('\n').map((line) => {
+        const item = this.deserialize(line);
+        bucket.lineById.set(item.id, line);
+        return item;
+      });
+    });
+  }
+
+  set(item: Item): void {
+    const bucket = this.getBucket(item.id);
+    bucket.lineById.set(item.id, this.serialize(item));
+    this.changedBuckets.add(bucket);
+  }
+
+  delete(id: string): void {
+    const bucket = this.getBucket(id);
+    if (bucket.lineById.delete(id)) this.changedBuckets.add(bucket);
+  }
+
+  /** Removes every item, including those that were never loaded. */
+  clear(): void {
+    for (const bucket of this.buckets) bucket.lineById.clear();
+    this.markAllChanged();
+  }
+
+  /** For `saveChunkedStorages`: returns the rows that changed since the previous call. */
+  takeChangedEntries(): StorageEntry[] {
+    const entries = [...this.changedBuckets].map((bucket): StorageEntry => {
+      const row = [...bucket.lineById.values()].join('\n');
+      this.measureRow(bucket, row);
+      return [bucket.key, row];
+    });
+    this.changedBuckets.clear();
+    return entries;
+  }
+
+  markAllChanged(): void {
+    for (const bucket of this.buckets) this.changedBuckets.add(bucket);
+  }
+
+  private getBucket(id: string): Bucket {
+    return this.buckets[hashId(id) % this.buckets.length] as Bucket;
+  }
+
+  private measureRow(bucket: Bucket, row: string): void {
+    const byteCount = textEncoder.encode(row).length;
+    this.totalByteCount += byteCount - bucket.byteCount;
+    bucket.byteCount = byteCount;
+  }
+}
+
+/**
+ * Writes the changes of `storages`, then `extraEntries`, in one native call. After a failure, the
+ * next save writes every row again.
+ */
+export async function saveChunkedStorages(
+  storages: Pick<ChunkedStorage<never>, 'takeChangedEntries' | 'markAllChanged'>[],
+  extraEntries: StorageEntry[] = [],
+): Promise<void> {
+  const entries = [...storages.flatMap((storage) => storage.takeChangedEntries()), ...extraEntries];
+  if (entries.length === 0) return;
+  try {
+    await accountStorage.setItems(entries);
+  } catch (error) {
+    for (const storage of storages) storage.markAllChanged();
+    throw error;
+  }
+}

@@ -1,0 +1,138 @@
+import {
+  compareByCompletion,
+  type Edit,
+  type Goal,
+  type Mutation,
+  type SyncCursors,
+  type Task,
+} from '@keel/core';
+import { sortBy } from 'es-toolkit';
+import { accountStorage } from '../../../storage/accountStorage';
+import { ChunkedStorage, saveChunkedStorages } from '../../../storage/chunkedStorage';
+import { deserializeTask, serializeTask } from './taskFormat';
+
+/** Increase it when the stored form of a goal or task changes: phones then download them again. */
+const FORMAT_VERSION = 1;
+const METADATA_KEY = 'goals/metadata';
+
+/** The share of Android's 6 MB of AsyncStorage that tasks and the queue may use. */
+const MAX_BYTE_COUNT = 3_500_000;
+/** Completed tasks that one eviction removes, about 400 KB. */
+const EVICTED_TASK_COUNT = 2_000;
+
+export interface SyncProgress {
+  cursors: SyncCursors;
+  /** True once a sync has downloaded every page. */
+  hasSynced: boolean;
+}
+
+interface Metadata extends SyncProgress {
+  formatVersion: number;
+}
+
+interface QueueEntry {
+  id: string;
+  sequenceNumber: number;
+  mutation: Mutation;
+}
+
+/** The edits that undo the accepted proposal of the message `id`. */
+export interface ProposalReceipt {
+  id: string;
+  acceptedAt: string;
+  undoEdits: Edit[];
+}
+
+interface StoredReplica {
+  goals: Goal[];
+  tasks: Task[];
+  mutations: Mutation[];
+  receipts: ProposalReceipt[];
+  progress: SyncProgress;
+}
+
+export const INITIAL_SYNC_PROGRESS: SyncProgress = { cursors: {}, hasSynced: false };
+
+/** The persisted form of a `GoalReplica`. Changes stay in memory until `save`. */
+export class ReplicaStorage {
+  readonly receipts = new ChunkedStorage<ProposalReceipt>({
+    name: 'goals/receipts',
+    bucketCount: 4,
+  });
+  private readonly goals = new ChunkedStorage<Goal>({ name: 'goals/goals', bucketCount: 16 });
+  private readonly queue = new ChunkedStorage<QueueEntry>({ name: 'goals/queue', bucketCount: 64 });
+  private readonly tasks = new ChunkedStorage<Task>({
+    name: 'goals/tasks',
+    bucketCount: 256,
+    serialize: serializeTask,
+    deserialize: deserializeTask,
+  });
+  private readonly evictedTaskIds = new Set<string>();
+  private nextSequenceNumber = 0;
+
+  async load(): Promise<StoredReplica> {
+    const [serializedMetadata, unsortedEntries, receipts] = await Promise.all([
+      accountStorage.getItem(METADATA_KEY),
+      this.queue.load(),
+      this.receipts.load(),
+    ]);
+    const queueEntries = sortBy(unsortedEntries, ['sequenceNumber']);
+    this.nextSequenceNumber = (queueEntries.at(-1)?.sequenceNumber ?? 0) + 1;
+    const mutations = queueEntries.map((entry) => entry.mutation);
+
+    const metadata = JSON.parse(serializedMetadata ?? 'null') as Metadata | null;
+    if (metadata?.formatVersion !== FORMAT_VERSION) {
+      this.goals.clear();
+      this.tasks.clear();
+      return { goals: [], tasks: [], mutations, receipts, progress: INITIAL_SYNC_PROGRESS };
+    }
+    const [goals, tasks] = await Promise.all([this.goals.load(), this.tasks.load()]);
+    return { goals, tasks, mutations, receipts, progress: metadata };
+  }
+
+  setGoal(goalId: string, goal: Goal | undefined): void {
+    if (goal && !goal.deletedAt) this.goals.set(goal);
+    else this.goals.delete(goalId);
+  }
+
+  setTask(taskId: string, task: Task | undefined): void {
+    this.evictedTaskIds.delete(taskId);
+    if (task && !task.deletedAt) this.tasks.set(task);
+    else this.tasks.delete(taskId);
+  }
+
+  addMutation(mutation: Mutation): void {
+    this.queue.set({ id: mutation.id, sequenceNumber: this.nextSequenceNumber++, mutation });
+  }
+
+  removeMutation(mutationId: string): void {
+    this.queue.delete(mutationId);
+  }
+
+  /** `tasks` is read only when the stored size exceeds `MAX_BYTE_COUNT`. */
+  save({ cursors, hasSynced }: SyncProgress, tasks: Iterable<Task>): Promise<void> {
+    if (this.tasks.byteCount + this.queue.byteCount > MAX_BYTE_COUNT) this.evictOldestTasks(tasks);
+    const metadata: Metadata = {
+      formatVersion: FORMAT_VERSION,
+      // Without a task cursor, the first sync after a restart downloads the evicted tasks again.
+      cursors: this.evictedTaskIds.size > 0 ? { goals: cursors.goals } : cursors,
+      hasSynced,
+    };
+    // The queue is written first and the cursors last, so an interrupted write loses no edit.
+    return saveChunkedStorages(
+      [this.queue, this.goals, this.tasks, this.receipts],
+      [[METADATA_KEY, JSON.stringify(metadata)]],
+    );
+  }
+
+  private evictOldestTasks(tasks: Iterable<Task>): void {
+    const oldestTasks = [...tasks]
+      .filter((task) => task.done && !task.deletedAt && !this.evictedTaskIds.has(task.id))
+      .sort(compareByCompletion)
+      .slice(-EVICTED_TASK_COUNT);
+    for (const { id } of oldestTasks) {
+      this.tasks.delete(id);
+      this.evictedTaskIds.add(id);
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import type { Task } from '@keel/core';
+import { useTimeZone, useToday } from './clock';
+import { useGoalRecords } from './goalStore';
+import {
+  getInstantRange,
+  selectAllCompletedTasks,
+  selectAllOpenTasks,
+  selectOverdueTasks,
+  selectTasksCompletedIn,
+  selectTasksDueOn,
+} from './selectors';
+
+export function useTask(taskId: string): Task | undefined {
+  return useGoalRecords((records) => records.getTask(taskId));
+}
+
+/** A null `goalId` selects the tasks without a goal. */
+export function useOpenTasks(goalId: string | null): readonly Task[] {
+  return useGoalRecords((records) => records.getOpenTasks(goalId));
+}
+
+/** A null `goalId` selects the tasks without a goal. */
+export function useCompletedTasks(goalId: string | null): readonly Task[] {
+  return useGoalRecords((records) => records.getCompletedTasks(goalId));
+}
+
+export function useOverdueTasks(): readonly Task[] {
+  const today = useToday();
+  return useGoalRecords((records) => selectOverdueTasks(records, today));
+}
+
+export function useTasksDueOn(date: string): readonly Task[] {
+  return useGoalRecords((records) => selectTasksDueOn(records, date));
+}
+
+/** Both dates are inclusive, in the user's time zone. */
+export function useTasksCompletedBetween(firstDate: string, lastDate: string): readonly Task[] {
+  const instantRange = getInstantRange(firstDate, lastDate, useTimeZone());
+  return useGoalRecords((records) => selectTasksCompletedIn(records, instantRange));
+}
+
+/** Visits every open task on each change, so use it only where the whole list is shown. */
+export function useAllOpenTasks(): readonly Task[] {
+  return useGoalRecords(selectAllOpenTasks);
+}
+
+/** Visits every completed task on each change, so use it only where the whole list is shown. */
+export function useAllCompletedTasks(): readonly Task[] {
+  return useGoalRecords(selectAllCompletedTasks);
+}
