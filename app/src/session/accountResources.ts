@@ -3,10 +3,12 @@ import { reminderResource } from '../reminders/reminderResource';
 import { chatResource } from '../stores/chat/chatResource';
 import { goalResource } from '../stores/goals/goalResource';
 import type { AccountResource } from './accountResource';
+import { timeZoneResource } from './timeZone';
 
 /** In start order: a resource may read the state of those before it. */
 export const ACCOUNT_RESOURCES: AccountResource[] = [
   queryCacheResource,
+  timeZoneResource,
   goalResource,
   chatResource,
   reminderResource,

@@ -1,0 +1,96 @@
+import { accountEndpoints } from '@keel/core';
+import { Mutex } from 'es-toolkit';
+import { signOut as signOutOfFirebase, type Auth } from 'firebase/auth';
+import { userQuery } from '../api/account';
+import { callApi } from '../api/client';
+import { queryClient } from '../api/queryClient';
+import { getServices } from '../services/services';
+import { accountStorage } from '../storage/accountStorage';
+import { getUnsyncedEditCount } from '../stores/goals/goalStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { ACCOUNT_RESOURCES } from './accountResources';
+import { readStoredSession, removeStoredSession, writeStoredSession } from './storedSession';
+import { getDeviceTimeZone } from './timeZone';
+import { watchAccount } from './watchAccount';
+
+const transitionMutex = new Mutex();
+let stopWatchingAccount: (() => void) | undefined;
+
+/** Opens the stored session, if any, from the phone's storage alone. */
+export function restoreSession(): Promise<void> {
+  return runTransition(async () => {
+    if (useSessionStore.getState().status !== 'restoring') return;
+    const storedSession = await readStoredSession();
+    if (storedSession?.isSignedIn) {
+      await startResources(storedSession.userId);
+      useSessionStore.setState({ status: 'signedIn' });
+    } else {
+      useSessionStore.setState({ status: 'signedOut' });
+    }
+  });
+}
+
+/** Runs `authenticate`, creates the User if needed and opens its session. A failure changes nothing. */
+export function signIn(authenticate: (auth: Auth) => Promise<unknown>): Promise<void> {
+  return runTransition(async () => {
+    if (useSessionStore.getState().status === 'signedIn') return;
+    const { auth } = getServices();
+    try {
+      await authenticate(auth);
+      const timeZone = getDeviceTimeZone();
+      const { user, isNew } = await callApi(accountEndpoints.createUser, { timeZone });
+      if ((await readStoredSession())?.userId !== user.authId) await accountStorage.clear();
+      await writeStoredSession({ userId: user.authId, isSignedIn: true });
+      // A response that arrived after the last sign-out may have cached that account's data.
+      queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'appConfig' });
+      queryClient.setQueryData(userQuery.queryKey, user);
+      await startResources(user.authId);
+      useSessionStore.setState({ status: 'signedIn', isGoalSetupPending: isNew });
+    } catch (error) {
+      await signOutOfFirebase(auth);
+      throw error;
+    }
+  });
+}
+
+/** Ends the session and removes the account's cache, unsynced edits and reminders from the phone. */
+export function signOut(): Promise<void> {
+  return runTransition(() => endSession({ keepsStorage: false }));
+}
+
+/** Firebase Auth also drops a user when its server fails at launch, so unsynced edits are kept. */
+function suspendSession(): Promise<void> {
+  return runTransition(() => endSession({ keepsStorage: getUnsyncedEditCount() > 0 }));
+}
+
+async function startResources(userId: string): Promise<void> {
+  for (const resource of ACCOUNT_RESOURCES) await resource.start();
+  stopWatchingAccount = watchAccount(userId, {
+    onDeleted: () => void signOut(),
+    onCredentialsLost: () => void suspendSession(),
+  });
+}
+
+async function endSession({ keepsStorage }: { keepsStorage: boolean }): Promise<void> {
+  if (useSessionStore.getState().status !== 'signedIn') return;
+  stopWatchingAccount?.();
+  useSessionStore.setState({ status: 'signedOut', isGoalSetupPending: false });
+  const storedSession = await readStoredSession();
+  if (storedSession) await writeStoredSession({ ...storedSession, isSignedIn: false });
+  for (const resource of [...ACCOUNT_RESOURCES].reverse()) await resource.stop();
+  if (!keepsStorage) {
+    await removeStoredSession();
+    await accountStorage.clear();
+  }
+  await signOutOfFirebase(getServices().auth);
+}
+
+/** Runs one change of the session at a time, so that a sign-in never overlaps a sign-out's cleanup. */
+async function runTransition(transition: () => Promise<void>): Promise<void> {
+  await transitionMutex.acquire();
+  try {
+    await transition();
+  } finally {
+    transitionMutex.release();
+  }
+}
