@@ -9,8 +9,16 @@ import { PullToRefresh } from './PullToRefresh';
 import { QueryContent } from './QueryContent';
 import { Text } from './Text';
 
+type PagedListQuery = Pick<
+  UseInfiniteQueryResult,
+  'data' | 'error' | 'fetchStatus' | 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+> & {
+  refetch: (options?: { throwOnError: boolean }) => Promise<unknown>;
+  fetchNextPage: (options?: { cancelRefetch: boolean }) => unknown;
+};
+
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  query: UseInfiniteQueryResult<unknown>;
+  query: PagedListQuery;
   /** The rows to show, derived from the query's pages. */
   items: readonly Item[];
   emptyState: ReactNode;
@@ -52,11 +60,7 @@ export function PagedList<Item>({
   );
 }
 
-function NextPageStatus({
-  query,
-}: {
-  query: UseInfiniteQueryResult<unknown>;
-}): ReactElement | null {
+export function NextPageStatus({ query }: { query: PagedListQuery }): ReactElement | null {
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return (

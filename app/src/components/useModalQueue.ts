@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useEffectEvent, useId } from 'react';
+import { createContext, use, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 /** iOS dismisses a view controller asynchronously, and refuses to present another meanwhile. */
@@ -22,7 +22,8 @@ export function useModalQueue(onDismissed?: () => void): boolean {
   const modalId = useId();
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
 
-  useEffect(() => {
+  // A layout effect is also cleaned up when the navigator freezes a screen that has lost focus.
+  useLayoutEffect(() => {
     queue.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
     return () => {
       setTimeout(() => {
