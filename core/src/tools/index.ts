@@ -1,4 +1,5 @@
 export * from './endpoints';
 export * from './pricing';
 export * from './records';
+export * from './toolInput';
 export * from './toolRequest';

@@ -1,4 +1,7 @@
 import type { JobHandler } from '../jobs/job';
 
-// SCAFFOLD
-export const deleteFileJob: JobHandler = { maxAttempts: 1, async run() {} };
+/** Deletes the file whose storage key is the job's `recordId`. */
+export const deleteFileJob: JobHandler = {
+  maxAttempts: Infinity,
+  run: ({ mediaStore }, { recordId }) => mediaStore.delete(recordId),
+};

@@ -53,7 +53,7 @@ function getCitations({ output }: OpenAI.Responses.Response): TextResult['source
     .flatMap((item) => (item.type === 'message' ? item.content : []))
     .flatMap((part) => (part.type === 'output_text' ? part.annotations : []))
     .filter((annotation) => annotation.type === 'url_citation')
-    .map(({ title, url }) => ({ title, url }));
+    .map(({ title, url }) => ({ title: title || '', url }));
 }
 
 function toInputMessage({ role, content }: ModelMessage): OpenAI.Responses.EasyInputMessage {
