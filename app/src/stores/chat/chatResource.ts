@@ -1,4 +1,15 @@
 import type { AccountResource } from '../../session/accountResource';
+import { loadDrafts, resetDrafts } from './draftStore';
+import { resetReplies } from './replyStore';
+import { forgetUnansweredRequests } from './requestReply';
+import { resetTitleIndex } from './titleIndex';
 
-// SCAFFOLD
-export const chatResource: AccountResource = { async start() {}, stop() {} };
+export const chatResource: AccountResource = {
+  start: loadDrafts,
+  stop() {
+    resetReplies();
+    forgetUnansweredRequests();
+    resetDrafts();
+    resetTitleIndex();
+  },
+};

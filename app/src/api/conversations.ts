@@ -1,0 +1,102 @@
+import { chatEndpoints, hasErrorCode, type Conversation, type Page } from '@keel/core';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { callApi } from './client';
+import { removeCachedMessages } from './messages';
+import {
+  getPagedData,
+  updateItems,
+  usePagedList,
+  type PagedList,
+  type PagedQuery,
+} from './pagedList';
+import { queryClient } from './queryClient';
+
+const conversationList: PagedList<Page<Conversation>> = {
+  queryKey: ['conversations'],
+  fetchPage: (cursor, signal) => callApi(chatEndpoints.listConversations, { cursor }, { signal }),
+  getSortKey: (conversation) => conversation.lastMessageAt,
+};
+
+export const TITLE_INDEX_QUERY_KEY = ['titleIndex'];
+
+export function useConversations(): PagedQuery<Page<Conversation>> {
+  return usePagedList(conversationList);
+}
+
+export function getCachedConversation(conversationId: string): Conversation | undefined {
+  const pages = getPagedData(conversationList)?.pages ?? [];
+  return pages.flatMap((page) => page.items).find(({ id }) => id === conversationId);
+}
+
+/** Updates `conversation` in the list, and moves it to the top if it has a newer message. */
+export function storeCachedConversation(conversation: Conversation): void {
+  if (getCachedConversation(conversation.id)?.lastMessageAt === conversation.lastMessageAt) {
+    updateCachedConversation(conversation);
+    return;
+  }
+  updateItems(conversationList, (conversations, pageIndex) => {
+    const otherConversations = conversations.filter(({ id }) => id !== conversation.id);
+    return pageIndex === 0 ? [conversation, ...otherConversations] : otherConversations;
+  });
+}
+
+export function updateCachedConversation(
+  changes: Pick<Conversation, 'id'> & Partial<Conversation>,
+): void {
+  updateItems(conversationList, (conversations) =>
+    conversations.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)),
+  );
+}
+
+export function removeCachedConversation(conversationId: string): void {
+  updateItems(conversationList, (conversations) =>
+    conversations.filter(({ id }) => id !== conversationId),
+  );
+  removeCachedMessages(conversationId);
+}
+
+/** Syncs the title index, which also updates the titles in the list. */
+export function refreshTitles(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: TITLE_INDEX_QUERY_KEY });
+}
+
+export async function refreshConversations(): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: conversationList.queryKey }),
+    refreshTitles(),
+  ]);
+}
+
+interface Rename {
+  conversationId: string;
+  title: string;
+}
+
+export function useRenameConversation(): UseMutationResult<Conversation, Error, Rename> {
+  return useMutation({
+    mutationFn: (rename: Rename) => callApi(chatEndpoints.renameConversation, rename),
+    onSuccess(conversation) {
+      updateCachedConversation(conversation);
+      void refreshTitles();
+    },
+  });
+}
+
+async function deleteConversation(conversationId: string): Promise<void> {
+  try {
+    await callApi(chatEndpoints.deleteConversation, { conversationId });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+}
+
+export function useDeleteConversation(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: deleteConversation,
+    onSuccess(_result, conversationId) {
+      removeCachedConversation(conversationId);
+      void refreshTitles();
+      void queryClient.invalidateQueries({ queryKey: ['mediaAssets'] });
+    },
+  });
+}

@@ -1,0 +1,86 @@
+import {
+  ApiError,
+  chatEndpoints,
+  REPLY_HEARTBEAT_INTERVAL_MS,
+  type ReplyEvent,
+  type ReplyRequest,
+} from '@keel/core';
+import { createParser } from 'eventsource-parser';
+import { getServices } from '../services/services';
+import { getAuthorizationHeaders, parseErrorResponse, throwNetworkError } from './client';
+
+/** Covers a cold start of the function and the upload of a long message. */
+const RESPONSE_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 3 * REPLY_HEARTBEAT_INTERVAL_MS;
+
+interface StreamOptions {
+  signal: AbortSignal;
+  onEvent(event: ReplyEvent): void;
+}
+
+/**
+ * Sends `request` and reports its events until `finished`. Rejects with the server's `ApiError`, or
+ * with `network_unreachable` if the connection breaks, stalls or is aborted before that event.
+ */
+export async function streamReply(
+  request: ReplyRequest,
+  { signal, onEvent }: StreamOptions,
+): Promise<void> {
+  const connection = new AbortController();
+  const abort = (): void => connection.abort();
+  let timer = setTimeout(abort, RESPONSE_TIMEOUT_MS);
+  signal.addEventListener('abort', abort);
+
+  let isFinished = false;
+  const parser = createParser({
+    onEvent({ data }) {
+      const event = parseReplyEvent(data);
+      isFinished = event.type === 'finished';
+      onEvent(event);
+    },
+  });
+
+  try {
+    const reader = await openStream(request, connection.signal);
+    const decoder = new TextDecoder();
+    while (!isFinished) {
+      clearTimeout(timer);
+      timer = setTimeout(abort, IDLE_TIMEOUT_MS);
+      const { done, value } = await reader.read().catch(throwNetworkError);
+      if (done) throwNetworkError('Reply stream ended without a finished event');
+      parser.feed(decoder.decode(value, { stream: true }));
+    }
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener('abort', abort);
+    if (!isFinished) abort();
+  }
+}
+
+async function openStream(
+  request: ReplyRequest,
+  signal: AbortSignal,
+): Promise<ReadableStreamDefaultReader<Uint8Array>> {
+  const { apiUrl, streamingFetch } = getServices();
+  const { method, path } = chatEndpoints.createReply;
+  const response = await streamingFetch(apiUrl + path, {
+    method,
+    headers: {
+      ...(await getAuthorizationHeaders()),
+      Accept: 'text/event-stream',
+      'Content-Type': 'application/json',
+    },
+    body: JSON.stringify(request),
+    signal,
+  }).catch(throwNetworkError);
+  if (response.ok && response.body) return response.body.getReader();
+  throw parseErrorResponse(response.status, await response.json().catch(() => undefined));
+}
+
+function parseReplyEvent(data: string): ReplyEvent {
+  try {
+    return chatEndpoints.createReply.response.parse(JSON.parse(data));
+  } catch {
+    throw new ApiError('service_unavailable', 'Reply event violates its schema');
+  }
+}

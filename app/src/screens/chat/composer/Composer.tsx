@@ -1,0 +1,117 @@
+import { calculatePrice, messageTextSchema, type ToolRequest } from '@keel/core';
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View } from 'react-native';
+import { useAppConfig } from '../../../api/account';
+import { formatCredits } from '../../../components/formatCredits';
+import { Text } from '../../../components/Text';
+import {
+  confirmSentDraft,
+  markDraftSent,
+  restoreSentDraft,
+  setDraftText,
+  useDraftText,
+} from '../../../stores/chat/draftStore';
+import { useActiveReply } from '../../../stores/chat/replyStore';
+import { createThemedStyles, noOutline, typography, useTheme } from '../../../theme';
+import type { Chat } from '../useChat';
+import { ComposerFrame } from './ComposerFrame';
+import { RequestErrorNotice } from './RequestErrorNotice';
+import { SendButton } from './SendButton';
+
+const NO_TOOL: ToolRequest = { tool: 'none' };
+
+interface ComposerProps {
+  chat: Chat;
+  initialToolRequest?: ToolRequest;
+  inputRef: Ref<TextInput>;
+}
+
+export function Composer({
+  chat,
+  initialToolRequest = NO_TOOL,
+  inputRef,
+}: ComposerProps): ReactElement {
+  const { conversationId } = chat;
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const creditCosts = useAppConfig().data?.creditCosts;
+  const text = useDraftText(conversationId);
+  const isReplying = useActiveReply(conversationId, () => true) ?? false;
+  const [toolRequest, setToolRequest] = useState(initialToolRequest);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const limitMessage = messageTextSchema.safeParse(text).error?.issues[0]?.message;
+  const canSend = chat.canRequest && !limitMessage && text.trim() !== '';
+
+  function send(): void {
+    markDraftSent(conversationId);
+    chat.request(
+      { type: 'send', text: text.trim(), toolRequest, attachmentIds: [] },
+      {
+        onAccepted() {
+          confirmSentDraft(conversationId);
+          setToolRequest(NO_TOOL);
+        },
+        onRejected: () => restoreSentDraft(conversationId),
+      },
+    );
+  }
+
+  return (
+    <View style={styles.composer}>
+      {chat.requestError !== null && (
+        <RequestErrorNotice error={chat.requestError} onDismiss={chat.clearRequestError} />
+      )}
+      <ComposerFrame isFocused={isFocused} isReplying={isReplying} isPrivate={chat.isPrivate}>
+        <TextInput
+          ref={inputRef}
+          multiline
+          aria-label="Message"
+          placeholder={chat.isPrivate ? 'Message Keel privately' : 'Message Keel'}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          keyboardAppearance={scheme}
+          value={text}
+          onChangeText={(nextText) => setDraftText(conversationId, nextText)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+        {limitMessage && (
+          <Text role="alert" aria-live="polite" variant="small" color="danger" style={styles.limit}>
+            {limitMessage}
+          </Text>
+        )}
+        <View style={styles.toolbar}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.4}
+            style={styles.price}
+          >
+            {creditCosts && formatCredits(calculatePrice(creditCosts, toolRequest, text))}
+          </Text>
+          <SendButton conversationId={conversationId} canSend={canSend} onSend={send} />
+        </View>
+      </ComposerFrame>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  composer: { gap: 8, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
+  input: {
+    ...typography.body,
+    ...noOutline,
+    color: colors.text,
+    minHeight: 40,
+    maxHeight: 160,
+    paddingHorizontal: 16,
+    paddingTop: 12,
+    paddingBottom: 4,
+    textAlignVertical: 'top',
+  },
+  limit: { paddingHorizontal: 16, paddingTop: 4 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingBottom: 4 },
+  price: { marginLeft: 'auto', paddingHorizontal: 8 },
+}));

@@ -1,0 +1,113 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderHook } from '@testing-library/react-native';
+import {
+  confirmSentDraft,
+  loadDrafts,
+  markDraftSent,
+  resetDrafts,
+  restoreSentDraft,
+  resumeNewChatDraft,
+  setDraftScope,
+  setDraftText,
+  useDraftText,
+} from './draftStore';
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await loadDrafts();
+});
+
+afterEach(() => {
+  resetDrafts();
+  jest.useRealTimers();
+});
+
+function getDraftText(conversationId: string): string {
+  const { result, unmount } = renderHook(() => useDraftText(conversationId));
+  unmount();
+  return result.current;
+}
+
+async function restartApp() {
+  await jest.advanceTimersByTimeAsync(1_000);
+  resetDrafts();
+  await loadDrafts();
+}
+
+async function readStorage() {
+  await jest.advanceTimersByTimeAsync(1_000);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+it('restores the draft of a conversation after a restart', async () => {
+  setDraftScope('a', 'conversation');
+  setDraftText('a', 'Line one\nLine two');
+
+  await restartApp();
+
+  expect(getDraftText('a')).toBe('Line one\nLine two');
+});
+
+it('does not store a draft whose scope was never set', async () => {
+  setDraftText('a', 'zebra42');
+
+  expect(await readStorage()).not.toContain('zebra42');
+});
+
+it('erases a stored draft when its scope becomes memory', async () => {
+  setDraftScope('a', 'new_chat');
+  setDraftText('a', 'zebra42');
+  expect(await readStorage()).toContain('zebra42');
+
+  setDraftScope('a', 'memory');
+
+  expect(await readStorage()).not.toContain('zebra42');
+});
+
+it('moves the draft of an earlier new chat to the next one', () => {
+  setDraftScope('a', 'new_chat');
+  setDraftText('a', 'An idea');
+
+  resumeNewChatDraft('b');
+
+  expect([getDraftText('a'), getDraftText('b')]).toEqual(['', 'An idea']);
+});
+
+it('does not move a private draft to the next new chat', () => {
+  setDraftText('a', 'zebra42');
+
+  resumeNewChatDraft('b');
+
+  expect(getDraftText('b')).toBe('');
+});
+
+it('restores unacknowledged text after a restart', async () => {
+  setDraftScope('a', 'conversation');
+  setDraftText('a', 'Hi');
+  markDraftSent('a');
+
+  await restartApp();
+
+  expect(getDraftText('a')).toBe('Hi');
+});
+
+it('erases acknowledged text', async () => {
+  setDraftScope('a', 'conversation');
+  setDraftText('a', 'Hi');
+  markDraftSent('a');
+
+  confirmSentDraft('a');
+  await restartApp();
+
+  expect(getDraftText('a')).toBe('');
+});
+
+it('puts rejected text before the text typed since', () => {
+  setDraftText('a', 'First');
+  markDraftSent('a');
+  setDraftText('a', 'Second');
+
+  restoreSentDraft('a');
+
+  expect(getDraftText('a')).toBe('First\n\nSecond');
+});
