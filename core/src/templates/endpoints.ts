@@ -4,7 +4,7 @@ import { emptySchema } from '../primitives';
 import { templateSchema } from './template';
 
 export const templateEndpoints = {
-  /** Lists every template in display order. */
+  /** Lists the templates in display order, without those whose tool is not configured. */
   listTemplates: defineEndpoint({
     method: 'GET',
     path: '/templates',

@@ -1,5 +1,5 @@
 import { ApiError, LIMITS, type MemoryContent, type MemoryItem } from '@keel/core';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { getUserReference } from '../database/collections';
 import type { Services } from '../services/services';
 import { buildTextFields, getMemoryItems, type StoredMemoryItem } from './records';
@@ -33,7 +33,7 @@ export function updateMemoryItem(
 ): Promise<MemoryItem> {
   const reference = getMemoryItems(firestore, userId).doc(itemId);
   return firestore.runTransaction(async (transaction) => {
-    const previousItem = await requireMemoryItem(transaction, reference);
+    const previousItem = requireMemoryItem(await transaction.get(reference));
     const item: StoredMemoryItem = {
       ...previousItem,
       kind,
@@ -54,7 +54,7 @@ export function setMemoryItemPinned(
 ): Promise<MemoryItem> {
   const collection = getMemoryItems(firestore, userId);
   return firestore.runTransaction(async (transaction) => {
-    const item = await requireMemoryItem(transaction, collection.doc(itemId));
+    const item = requireMemoryItem(await transaction.get(collection.doc(itemId)));
     if (pinned && !item.pinned) {
       const { size } = await transaction.get(collection.where('pinned', '==', true).select());
       if (size >= LIMITS.pinnedMemoryItems) {
@@ -71,8 +71,10 @@ export async function deleteMemoryItem(
   userId: string,
   itemId: string,
 ): Promise<void> {
+  const reference = getMemoryItems(services.firestore, userId).doc(itemId);
+  requireMemoryItem(await reference.get());
   await blockPendingExtractions(services, userId);
-  await getMemoryItems(services.firestore, userId).doc(itemId).delete();
+  await reference.delete();
 }
 
 export async function deleteAllMemoryItems(services: Services, userId: string): Promise<void> {
@@ -88,11 +90,8 @@ async function blockPendingExtractions(
   await getUserReference(firestore, userId).update({ memoryDeletedAt: clock.now().toISOString() });
 }
 
-async function requireMemoryItem(
-  transaction: Transaction,
-  reference: DocumentReference<StoredMemoryItem>,
-): Promise<StoredMemoryItem> {
-  const item = (await transaction.get(reference)).data();
-  if (!item) throw new ApiError('not_found', `itemId: no memory item ${reference.id}`);
+function requireMemoryItem(snapshot: DocumentSnapshot<StoredMemoryItem>): StoredMemoryItem {
+  const item = snapshot.data();
+  if (!item) throw new ApiError('not_found', `itemId: no memory item ${snapshot.id}`);
   return item;
 }

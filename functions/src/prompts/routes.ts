@@ -1,4 +1,4 @@
-import { promptEndpoints, type SavedPrompt } from '@keel/core';
+import { ApiError, promptEndpoints, type SavedPrompt } from '@keel/core';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { getUserCollection } from '../database/collections';
 import { readPage } from '../database/readPage';
@@ -34,7 +34,11 @@ export const promptRoutes: Route[] = [
   }),
 
   defineRoute(promptEndpoints.deleteSavedPrompt, async ({ services, userId, input }) => {
-    await getSavedPrompts(services.firestore, userId).doc(input.promptId).delete();
+    const { exists, ref } = await getSavedPrompts(services.firestore, userId)
+      .doc(input.promptId)
+      .get();
+    if (!exists) throw new ApiError('not_found', `promptId: no saved prompt ${input.promptId}`);
+    await ref.delete();
     return {};
   }),
 ];

@@ -1,4 +1,36 @@
-// SCAFFOLD
-export function PromptEditorScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useSavedPrompts } from '../../api/prompts';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { PromptForm } from './PromptForm';
+
+export function PromptEditorScreen({ route }: ScreenProps<'PromptEditor'>): ReactElement {
+  const promptId = route.params?.promptId;
+  return promptId ? <SavedPromptEditor key={promptId} promptId={promptId} /> : <PromptForm />;
+}
+
+function SavedPromptEditor({ promptId }: { promptId: string }): ReactElement {
+  const query = useSavedPrompts();
+  const listedPrompt = query.data?.find(({ id }) => id === promptId);
+  // The form keeps the prompt that it opened with, so a refetch cannot discard typed text.
+  const [prompt, setPrompt] = useState(listedPrompt);
+  if (!prompt && listedPrompt) setPrompt(listedPrompt);
+
+  if (prompt) return <PromptForm prompt={prompt} />;
+  return (
+    <Screen>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState
+            icon="bookmark-outline"
+            tone="neutral"
+            title="This prompt is gone"
+            message="It may have been deleted on another device."
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }
