@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TodoList } from '../../components/goals/TodoList';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Tabs } from '../../components/Tabs';
@@ -35,6 +36,8 @@ function TabContent({ tab }: { tab: LibraryTab }): ReactElement {
   switch (tab) {
     case 'chats':
       return <ConversationList includesPrivate={false} />;
+    case 'todos':
+      return <TodoList />;
     default:
       return <PromptList />;
   }
