@@ -1,4 +1,5 @@
 import { getServices, setServices, type AppServices } from '../src/services/services';
+import { createMockNotifications } from './notifications';
 
 /** Installs services for a signed-in user. A test adds the others with `overrideServices`. */
 export function resetServices(): void {
@@ -9,6 +10,7 @@ export function resetServices(): void {
   setServices({
     apiUrl: 'https://api.example.com',
     auth,
+    notifications: createMockNotifications(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
   } as unknown as AppServices);
 }
