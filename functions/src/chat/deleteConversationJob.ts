@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { JobHandler } from '../jobs/job';
+import { deleteConversationFiles } from '../media/deleteConversationFiles';
 import { failRunningReplies } from './deleteConversation';
 import { getConversationCollection, getMessageCollection, getReportCollection } from './records';
 
@@ -19,7 +20,7 @@ export const deleteConversationJob: JobHandler = {
     if (conversation.private) {
       await deleteConversationRecords(getReportCollection(firestore, userId), conversationId);
     }
-    //FILES
+    await deleteConversationFiles(services, userId, conversationId);
     if (conversation.private) await reference.delete();
   },
 };

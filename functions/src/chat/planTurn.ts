@@ -1,8 +1,8 @@
 import {
   ApiError,
+  attachmentSchema,
   calculatePrice,
   deriveId,
-  type ArtifactSummary,
   type Attachment,
   type Goal,
   type ReplyAction,
@@ -10,8 +10,11 @@ import {
   type ToolRequest,
 } from '@keel/core';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { getArtifactCollection } from '../artifacts/records';
+import { readAttachments } from '../attachments/bindAttachments';
+import type { StoredAttachment } from '../attachments/records';
 import { CREDIT_COSTS } from '../config/creditCosts';
-import { getUserCollection } from '../database/collections';
+import type { Versioned } from '../database/optimisticWrite';
 import { getGoalCollection, getTaskCollection } from '../goals/records';
 import type { Services } from '../services/services';
 import { createMessagePreview } from './preview';
@@ -33,6 +36,8 @@ export interface PromptPlan {
   isEdit: boolean;
   text: string;
   attachments: Attachment[];
+  /** The stored files of `attachments` that must be bound to the conversation. */
+  uploads: Versioned<StoredAttachment>[];
   toolRequest: ToolRequest;
   intent: Intent;
   price: number;
@@ -86,9 +91,11 @@ export function requireGoal(services: Services, userId: string, goalId: string):
 
 async function planSend(
   context: PlanContext,
-  { text, toolRequest }: ActionOfType<'send'>,
+  { text, toolRequest, attachmentIds }: ActionOfType<'send'>,
 ): Promise<TurnPlan> {
-  return createPromptPlan(context, { text, toolRequest });
+  const uploads = await readAttachments(context.services, context.userId, attachmentIds);
+  const attachments = uploads.map(({ record }) => attachmentSchema.parse(record));
+  return createPromptPlan(context, { text, toolRequest, uploads, attachments });
 }
 
 async function planRegenerate(
@@ -175,7 +182,7 @@ async function planReviseArtifact(
   { artifactId, instruction }: ActionOfType<'revise_artifact'>,
 ): Promise<TurnPlan> {
   const { services, userId, conversationId } = context;
-  const artifacts = getUserCollection<ArtifactSummary>(services.firestore, userId, 'artifacts');
+  const artifacts = getArtifactCollection(services.firestore, userId);
   const artifact = (await artifacts.doc(artifactId).get()).data();
   if (artifact?.conversationId !== conversationId) {
     throw new ApiError('not_found', `artifactId: no artifact ${artifactId} in the conversation`);
@@ -197,6 +204,7 @@ function createPromptPlan(
     userMessageId: deriveId('user_message', requestId),
     isEdit: false,
     attachments: [],
+    uploads: [],
     toolRequest,
     intent: { type: 'chat' },
     price: calculatePrice(CREDIT_COSTS, toolRequest, text),

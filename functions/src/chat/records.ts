@@ -1,5 +1,6 @@
 import {
   ApiError,
+  mediaKindSchema,
   type Conversation,
   type Message,
   type PersonaKey,
@@ -152,9 +153,8 @@ export async function readTurnReplies(
 ): Promise<StoredMessage[]> {
   const { docs } = await getMessageCollection(firestore, userId)
     .where('turn.userMessageId', '==', userMessageId)
-    .where('role', '==', 'assistant')
     .get();
-  return docs.map((document) => document.data());
+  return docs.map((document) => document.data()).filter(({ role }) => role === 'assistant');
 }
 
 /** Reads a reply of a readable conversation, or throws `not_found`. */
@@ -167,6 +167,11 @@ export async function requireReply(
   if (!reply) throw new ApiError('not_found', `messageId: no reply ${messageId}`);
   const conversation = await requireConversation(services, userId, reply.record.conversationId);
   return { reply, conversation: conversation.record };
+}
+
+/** Whether a media job, which cannot be stopped, generates the output of `message`. */
+export function hasMediaTool({ tool }: Message): boolean {
+  return mediaKindSchema.safeParse(tool).success;
 }
 
 export function isRunning({ status }: Message): boolean {

@@ -14,7 +14,7 @@ export interface ReplyContext {
   toolRequest: ToolRequest;
   /** The artifact version that `prompt` revises. */
   revisedArtifactId: string | null;
-  /** System context and history, ending with the user message. */
+  /** System context and history, ending with the user message. Empty for the media tools. */
   modelMessages: ModelMessage[];
   /** Fires when the user stops the reply. */
   signal: AbortSignal;

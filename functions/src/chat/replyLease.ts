@@ -5,6 +5,7 @@ import { describeError } from '../services/describeError';
 import type { Services } from '../services/services';
 import {
   getMessageCollection,
+  hasMediaTool,
   isRunning,
   readReply,
   requireReply,
@@ -16,7 +17,6 @@ import { limitContent, settleReply, type ReplyTarget } from './settleReply';
 
 const LEASE_DURATION_SEC = 30;
 const RENEWAL_INTERVAL_MS = 3_000;
-const MEDIA_TOOLS = ['image', 'video', 'audio'];
 
 export interface Lease {
   /** Fires when the user stops the reply, or when another request settles or deletes it. */
@@ -61,7 +61,7 @@ export function holdLease(
 export function requestStop(services: Services, { userId, messageId }: ReplyTarget): Promise<void> {
   return runOptimisticWrite(services.firestore, async (batch) => {
     const { record, reference } = (await requireReply(services, userId, messageId)).reply;
-    if (isRunning(record) && MEDIA_TOOLS.includes(record.tool)) {
+    if (isRunning(record) && hasMediaTool(record)) {
       throw new ApiError('conflict', `A reply with tool ${record.tool} cannot be stopped`);
     }
     if (record.status === 'streaming') batch.update(reference, { isStopRequested: true });

@@ -1,5 +1,6 @@
 import type { ReplyState } from '@keel/core';
 import { getUserReference } from '../database/collections';
+import { advanceMediaJob } from '../media/advanceMediaJob';
 import type { Services } from '../services/services';
 import { requireReply, type StoredReply } from './records';
 import { failReplyIfLeaseExpired } from './replyLease';
@@ -25,6 +26,10 @@ export async function refreshReplyState(
 ): Promise<ReplyState> {
   const state = await readReplyState(services, target);
   const { message } = state;
+  if (message.status === 'pending') {
+    await advanceMediaJob(services, target.userId, message.id);
+    return readReplyState(services, target);
+  }
   const hasExpired = await failReplyIfLeaseExpired(services, target.userId, message);
   return hasExpired ? readReplyState(services, target) : state;
 }

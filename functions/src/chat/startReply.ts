@@ -1,10 +1,12 @@
 import { ApiError, getRequiredCapability, type ReplyRequest } from '@keel/core';
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
+import { bindAttachments } from '../attachments/bindAttachments';
 import { getUsageEntryReference, reserveCredits } from '../credits/ledger';
 import { getUserReference, type StoredUser } from '../database/collections';
 import { readVersioned, runOptimisticWrite, type Versioned } from '../database/optimisticWrite';
 import { stampCommitTime } from '../database/readChanges';
+import { assertToolInput } from '../media/assertToolInput';
 import type { Services } from '../services/services';
 import { readContextRecords, type ContextRecords } from './context/modelContext';
 import { planTurn, requireGoal, type TurnPlan } from './planTurn';
@@ -22,8 +24,8 @@ export interface StartedReply extends TurnRecords {
   user: StoredUser;
   /** The balance after the reservation. */
   credits: number;
-  /** Read in parallel with the commit of the reservation, which saves a round trip. */
-  contextRecords: Promise<ContextRecords>;
+  /** Reads on the first call only. */
+  getContextRecords(): Promise<ContextRecords>;
 }
 
 /**
@@ -35,10 +37,15 @@ export async function startReply(
   userId: string,
   request: ReplyRequest,
 ): Promise<StartedReply | null> {
+  // Reading the context in parallel with the commit saves a round trip. It is wasted if the commit
+  // fails, so only the first attempt does it. `runReply` awaits the promise and handles its error.
+  const prefetchContext = once((reply: StartedReply) => void reply.getContextRecords().catch(noop));
   try {
-    return await runOptimisticWrite(services.firestore, (batch) =>
-      addTurn(services, batch, userId, request),
-    );
+    return await runOptimisticWrite(services.firestore, async (batch) => {
+      const startedReply = await addTurn(services, batch, userId, request);
+      prefetchContext(startedReply);
+      return startedReply;
+    });
   } catch (error) {
     // The first of two requests with one id can fail the second in any check, the balance included.
     if (error instanceof ApiError && (await isAccepted(services, userId, request))) return null;
@@ -91,11 +98,10 @@ async function addTurn(
   if (records.userMessage) batch.set(messages.doc(records.userMessage.id), records.userMessage);
   batch.create(messages.doc(requestId), records.reply);
   for (const replyId of plan.obsoleteReplyIds) batch.delete(messages.doc(replyId));
+  if (plan.type === 'prompt') bindAttachments(batch, plan.uploads, records.conversation);
 
-  const contextRecords = readContextRecords(services, { ...records, user: user.record });
-  // Nothing awaits the promise if the commit fails.
-  contextRecords.catch(noop);
-  return { ...records, user: user.record, credits, contextRecords };
+  const turn = { ...records, user: user.record };
+  return { ...turn, credits, getContextRecords: once(() => readContextRecords(services, turn)) };
 }
 
 async function isAccepted(
@@ -126,6 +132,7 @@ function assertToolAccepts({ modelProvider }: Services, plan: TurnPlan): void {
   if (!modelProvider.availability[capability]) {
     throw new ApiError('tool_unavailable', `No model is configured for ${capability}`);
   }
+  if (plan.type === 'prompt') assertToolInput(plan.toolRequest, plan.text, plan.attachments.length);
 }
 
 async function assertConversationAccepts(

@@ -11,6 +11,9 @@ export const MODEL_BUDGET = parseConfig(
     historyMessageCount: countSchema,
     /** Includes the message being answered, which is always sent whole. */
     historyCharacterCount: countSchema,
+    /** Text of text files and PDFs. */
+    attachmentCharacterCount: countSchema,
+    /** Size of images and scanned PDFs. */
     attachmentByteCount: countSchema,
     /** The reason of the goal attached to a conversation is always sent whole. */
     goalReasonCharacterCount: countSchema,

@@ -1,6 +1,7 @@
+import { loadAttachmentParts } from '../../attachments/loadAttachmentParts';
 import { MODEL_BUDGET } from '../../config/modelBudget';
 import type { StoredUser } from '../../database/collections';
-import type { ModelMessage } from '../../services/model/modelProvider';
+import type { ModelContentPart, ModelMessage } from '../../services/model/modelProvider';
 import type { Services } from '../../services/services';
 import {
   requireMessage,
@@ -10,7 +11,7 @@ import {
   type StoredUserMessage,
 } from '../records';
 import { EXTRACT_TASKS_PREFIX } from '../planTurn';
-import { describeMessage, fitHistory, readHistory } from './history';
+import { describeMessage, fitHistory, readHistory, type HistoryEntry } from './history';
 import { buildSystemMessage } from './systemMessage';
 import { readUserData, type UserData } from './userData';
 
@@ -69,8 +70,24 @@ export async function buildModelMessages(
     userData: isConversational ? userData : { ...userData, dueDrift: [] },
     timeZone: user.timeZone,
   });
-  return [
-    systemMessage,
-    ...entries.toReversed().map(({ role, text }) => ({ role, content: text })),
-  ];
+  const attachmentParts = await loadAttachmentParts(
+    services,
+    user.authId,
+    entries.flatMap(({ attachments }) => attachments),
+    {
+      maxCharacters: MODEL_BUDGET.attachmentCharacterCount,
+      maxBytes: MODEL_BUDGET.attachmentByteCount,
+    },
+  );
+  const messages = entries.map((entry) => toModelMessage(entry, attachmentParts));
+  return [systemMessage, ...messages.toReversed()];
+}
+
+function toModelMessage(
+  { role, text, attachments }: HistoryEntry,
+  attachmentParts: Map<string, ModelContentPart>,
+): ModelMessage {
+  if (role === 'assistant' || attachments.length === 0) return { role, content: text };
+  const parts = attachments.flatMap(({ id }) => attachmentParts.get(id) ?? []);
+  return { role, content: text ? [...parts, { type: 'text', text }] : parts };
 }
