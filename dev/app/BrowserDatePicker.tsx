@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { DatePickerFrame } from '../../app/src/components/goals/DatePickerFrame';
-import type { DatePickerProps } from '../../app/src/services/datePicker';
-import { fontFamilies, radii, typography, useTheme } from '../../app/src/theme';
+import { DatePickerFrame } from '@keel/app/src/components/goals/DatePickerFrame';
+import type { DatePickerProps } from '@keel/app/src/services/datePicker';
+import { fontFamilies, radii, typography, useTheme } from '@keel/app/src/theme';
 
 /** Stands in for the native picker in the browser preview. HTML uses the same value formats. */
 export function BrowserDatePicker({

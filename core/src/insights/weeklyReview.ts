@@ -3,9 +3,8 @@ import { calculateProgress, type Goal, type Task } from '../goals';
 
 export interface CompletionRate {
   completedCount: number;
-  /** Tasks completed in the period, plus the tasks that are still overdue. */
-  plannedCount: number;
-  /** `completedCount` as a percentage of `plannedCount`; null when `plannedCount` is 0. */
+  overdueCount: number;
+  /** `completedCount` as a percentage of both counts; null when both are 0. */
   percentage: number | null;
 }
 
@@ -42,5 +41,5 @@ export function buildWeeklyReview(input: WeeklyReviewInput): WeeklyReview {
 function calculateCompletionRate(completedCount: number, overdueCount: number): CompletionRate {
   const plannedCount = completedCount + overdueCount;
   const percentage = plannedCount === 0 ? null : calculateProgress(completedCount, plannedCount);
-  return { completedCount, plannedCount, percentage };
+  return { completedCount, overdueCount, percentage };
 }

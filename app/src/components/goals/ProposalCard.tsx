@@ -1,0 +1,78 @@
+import type { Message, Proposal } from '@keel/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSetProposalStatus } from '../../api/proposals';
+import type { ProposalChanges } from '../../stores/goals/edits/proposalEdits';
+import {
+  applyProposal,
+  undoProposal,
+  useCanUndoProposal,
+} from '../../stores/goals/proposalActions';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { playSuccessHaptic } from '../haptics';
+import { PendingChanges } from './proposal/PendingChanges';
+import { useProposalDraftStore } from './proposal/proposalDraftStore';
+import { ProposalHeader } from './proposal/ProposalHeader';
+import { AcceptedRow } from './proposal/ProposalRows';
+
+type ProposalMessage = Pick<Message, 'id' | 'conversationId' | 'proposal'>;
+
+/** The changes that a reply suggests. Nothing changes until the user accepts them. */
+export function ProposalCard({ message }: { message: ProposalMessage }): ReactElement | null {
+  return (
+    message.proposal && (
+      <ProposalContent key={message.id} message={message} proposal={message.proposal} />
+    )
+  );
+}
+
+function ProposalContent({
+  message,
+  proposal,
+}: {
+  message: ProposalMessage;
+  proposal: Proposal;
+}): ReactElement {
+  const changes = useProposalDraftStore((drafts) => drafts[message.id]?.editedChanges) ?? proposal;
+  const { mutate: setStatus } = useSetProposalStatus(message, proposal);
+  // The phone's own record counts too, because the server may not have received the status yet.
+  const canUndo = useCanUndoProposal(message.id);
+  const isAccepted = canUndo || proposal.status === 'accepted';
+
+  function acceptChanges(selectedChanges: ProposalChanges): void {
+    if (!applyProposal(message.id, selectedChanges)) return;
+    playSuccessHaptic();
+    setStatus('accepted');
+  }
+
+  function undoChanges(): void {
+    if (undoProposal(message.id)) setStatus('pending');
+  }
+
+  return (
+    <Card role="group" aria-label="Suggested changes" style={styles.card}>
+      <ProposalHeader changes={changes} isAccepted={isAccepted} />
+      {isAccepted ? (
+        <View>
+          {proposal.rows.map(({ taskId }) => (
+            <AcceptedRow key={taskId} taskId={taskId} />
+          ))}
+        </View>
+      ) : (
+        <PendingChanges messageId={message.id} changes={changes} onAccept={acceptChanges} />
+      )}
+      {canUndo && (
+        <Button
+          label="Undo"
+          aria-label="Undo these changes"
+          variant="outline"
+          size="small"
+          onPress={undoChanges}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 8 } });

@@ -1,0 +1,97 @@
+import type { Task } from '@keel/core';
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../formatting/counts';
+import { syncGoals } from '../../../stores/goals/goalSync';
+import { layout } from '../../../theme';
+import { PullToRefresh } from '../../PullToRefresh';
+import { SectionLabel } from '../../SectionLabel';
+import { CollapseToggle } from './CollapseToggle';
+import { TaskRow, type TaskRowVariant } from './TaskRow';
+import { useTaskSheet } from './useTaskSheet';
+
+interface TaskSection {
+  /** Unique within the list. */
+  title: string;
+  tasks: readonly Task[];
+  /** A collapsible section starts collapsed. */
+  isCollapsible?: boolean;
+}
+
+type ListItem = Task | TaskSection;
+
+interface TaskListProps {
+  /** A section without tasks is omitted. */
+  sections: readonly TaskSection[];
+  rowVariant: TaskRowVariant;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Renders controls below the row of a task. */
+  renderTaskActions?: (task: Task) => ReactNode;
+}
+
+function isSection(item: ListItem): item is TaskSection {
+  return 'tasks' in item;
+}
+
+/** A virtualised list of tasks in sections. Tapping a task opens its sheet. */
+export function TaskList({
+  sections,
+  rowVariant,
+  header,
+  footer,
+  renderTaskActions,
+}: TaskListProps): ReactElement {
+  const { openTask, taskSheet } = useTaskSheet();
+  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
+
+  const items = sections.flatMap((section): ListItem[] => {
+    if (section.tasks.length === 0) return [];
+    const isCollapsed = section.isCollapsible && !expandedTitles.includes(section.title);
+    return isCollapsed ? [section] : [section, ...section.tasks];
+  });
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (!isSection(item)) {
+      return (
+        <View>
+          <TaskRow task={item} variant={rowVariant} onOpen={openTask} />
+          {renderTaskActions?.(item)}
+        </View>
+      );
+    }
+    if (!item.isCollapsible) return <SectionLabel>{item.title}</SectionLabel>;
+    return (
+      <CollapseToggle
+        title={item.title}
+        label={formatCount(item.tasks.length, 'task')}
+        isExpanded={expandedTitles.includes(item.title)}
+        onPress={() => setExpandedTitles(xor(expandedTitles, [item.title]))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (isSection(item) ? item.title : item.id)}
+        getItemType={(item) => (isSection(item) ? 'section' : 'task')}
+        // The default keeps the first visible row in position, and would follow it to "Done".
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<>{header}</>}
+        ListFooterComponent={<>{footer}</>}
+        refreshControl={<PullToRefresh onRefresh={syncGoals} />}
+        contentContainerStyle={styles.content}
+      />
+      {taskSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: layout.gutter, paddingBottom: layout.floatingButtonClearance },
+});
