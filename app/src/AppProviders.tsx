@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
+import { ModalQueueProvider } from './components/modalQueue';
 import { ToastHost } from './components/ToastHost';
 import { ThemeProvider } from './theme';
 
@@ -14,7 +15,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <ThemeProvider>
-              {children}
+              <ModalQueueProvider>{children}</ModalQueueProvider>
               <ToastHost />
             </ThemeProvider>
           </QueryClientProvider>

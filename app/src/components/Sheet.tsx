@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { durations } from '../theme';
+import { ModalQueueProvider, useModalQueue } from './modalQueue';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { createModalQueue, ModalQueueContext, useModalQueue } from './useModalQueue';
 
 interface SheetProps extends SheetPanelProps {
   /** Runs once the sheet has left the screen. Open a system picker or share sheet from here. */
@@ -29,7 +29,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
 function SheetModal({ onClosed, ...props }: SheetProps): ReactElement | null {
   const canPresent = useModalQueue(onClosed);
-  const [nestedQueue] = useState(createModalQueue);
   if (!canPresent) return null;
   return (
     <Modal
@@ -39,9 +38,9 @@ function SheetModal({ onClosed, ...props }: SheetProps): ReactElement | null {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <ModalQueueContext value={nestedQueue}>
+      <ModalQueueProvider>
         <SheetPanel {...props} />
-      </ModalQueueContext>
+      </ModalQueueProvider>
     </Modal>
   );
 }

@@ -6,6 +6,7 @@ import { useUser } from '../api/account';
 import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { formatCredits } from '../components/formatCredits';
+import { useTodayCount } from '../components/goals/useTodayCount';
 import { Icon, type IconName } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
 import { ListRow } from '../components/ListRow';
@@ -27,7 +28,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
-  const todayCount = 0;
+  const todayCount = useTodayCount();
   const currentName = state.routes[state.index]?.name;
 
   function openScreen(name: keyof DrawerParamList | keyof RootStackParamList): void {

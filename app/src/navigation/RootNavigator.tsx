@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ArtifactViewerScreen } from '../screens/artifactViewer/ArtifactViewerScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
@@ -51,6 +52,8 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           headerShown: false,
           freezeOnBlur: true,
           animation: isMotionReduced ? 'none' : undefined,
+          // By default, turning the animation off also turns off the swipe back.
+          gestureEnabled: Platform.OS === 'ios',
           cardStyle: { flex: 1 },
         }}
       >

@@ -1,5 +1,6 @@
 import { idSchema } from '@keel/core';
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { isUndefined } from 'es-toolkit';
 import { z } from 'zod';
 import type { RootStackParamList } from './routes';
 
@@ -54,6 +55,9 @@ export function parseLinkPath(link: string): ReturnType<typeof getStateFromPath>
   const path = link.replace(/[?#].*/, '');
   if (!/^[\w/-]*$/.test(path)) return undefined;
   const state = getStateFromPath(path, linking.config);
-  const params = state && findFocusedRoute(state)?.params;
-  return linkParamsSchema.safeParse(params).success ? state : undefined;
+  const route = state && findFocusedRoute(state);
+  if (!route || !linkParamsSchema.safeParse(route.params).success) return undefined;
+  // An absent optional segment is parsed as a parameter whose value is undefined.
+  if (route.params && Object.values(route.params).every(isUndefined)) delete route.params;
+  return state;
 }

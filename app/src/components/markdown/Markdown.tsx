@@ -22,6 +22,7 @@ export function Markdown({ text, isStreaming = false }: MarkdownProps): ReactEle
       <MemoizedItems
         items={isStreaming ? closeLastBlock(blocks) : blocks}
         renderItem={renderBlock}
+        groupStyle={styles.blocks}
       />
     </View>
   );

@@ -4,13 +4,15 @@ import {
   type ASTNode,
   type MarkdownParser,
 } from '@ronradtke/react-native-markdown-display';
+import type { MarkdownIt } from 'markdown-it';
 import cjkFriendlyPlugin from 'markdown-it-cjk-friendly';
 import { isHttpUrl } from '../openLink';
 
 /** Deeper markup is shown as text: it has no room on a phone, and would overflow the call stack. */
 const MAX_NESTING_LEVEL = 12;
 
-const markdownIt = createMarkdownIt({ typographer: false, plugins: [cjkFriendlyPlugin] })
+const markdownIt = (createMarkdownIt({ typographer: false }) as MarkdownIt)
+  .use(cjkFriendlyPlugin)
   .set({ linkify: true })
   // A link definition applies to the whole text, so it would change blocks that are already final.
   .disable('reference');

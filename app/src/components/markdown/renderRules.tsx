@@ -10,6 +10,8 @@ import { CodeBlock } from './CodeBlock';
 import type { MarkdownStyles } from './markdownStyles';
 import { MarkdownTable, MarkdownTableCell } from './MarkdownTable';
 
+const CHECKBOX_PATTERN = /^\[([ x])\] /i;
+
 type RenderRule = NonNullable<RenderRules[string]>;
 
 /** Every key is `node.index`: `node.key` changes on each parse, which would remount the views. */
@@ -26,9 +28,7 @@ function createInlineRules(styles: MarkdownStyles): RenderRules {
   );
   return {
     inline: renderChildren,
-    // A table cell has no other syntax for a line break.
-    text: (node, _children, parents) =>
-      hasParents(parents, 'td') ? node.content.replace(/<br ?\/?>/gi, '\n') : node.content,
+    text: (node, _children, parents) => getVisibleText(node, parents),
     softbreak: () => '\n',
     hardbreak: () => '\n',
     strong: (node, children, parents) =>
@@ -83,11 +83,7 @@ function createBlockRules(styles: MarkdownStyles): RenderRules {
     ordered_list: renderList,
     list_item: (node, children, [list]) => (
       <View key={node.index} style={styles.listItem}>
-        <Text style={styles.listMarker}>
-          {list?.type === 'ordered_list'
-            ? `${Number(list.attributes.start ?? 1) + node.index}.`
-            : '•'}
-        </Text>
+        <Text style={styles.listMarker}>{getListMarker(node, list)}</Text>
         <View style={styles.listItemContent}>{children}</View>
       </View>
     ),
@@ -131,4 +127,26 @@ function renderText(node: ASTNode, children: ReactNode, style: TextStyle): React
       {children}
     </Text>
   );
+}
+
+function getVisibleText(node: ASTNode, parents: ASTNode[]): string {
+  // A table cell has no other syntax for a line break.
+  if (hasParents(parents, 'td')) return node.content.replace(/<br ?\/?>/gi, '\n');
+  const startsListItem = parents.some(
+    (parent) => parent.type === 'list_item' && getFirstInlineNode(parent) === node,
+  );
+  return startsListItem ? node.content.replace(CHECKBOX_PATTERN, '') : node.content;
+}
+
+function getListMarker(item: ASTNode, list: ASTNode | undefined): string {
+  const firstNode = getFirstInlineNode(item);
+  const checkbox = firstNode?.type === 'text' && CHECKBOX_PATTERN.exec(firstNode.content);
+  if (checkbox) return checkbox[1] === ' ' ? '○' : '✓';
+  if (list?.type !== 'ordered_list') return '•';
+  return `${Number(list.attributes.start ?? 1) + item.index}.`;
+}
+
+function getFirstInlineNode(item: ASTNode): ASTNode | undefined {
+  const [paragraph] = item.children;
+  return paragraph?.children[0]?.children[0];
 }
