@@ -23,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+  digestStringAsync: async (algorithm: string, text: string, { encoding = 'hex' } = {}) =>
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 
 jest.mock('expo-font', () => ({

@@ -5,17 +5,6 @@ import { stubEndpoint } from '../../testing/api';
 import { phoneIdentityProviders } from './phoneIdentityProviders';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual('node:crypto');
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    CryptoEncoding: { BASE64: 'base64' },
-    randomUUID: crypto.randomUUID,
-    getRandomValues: crypto.randomFillSync,
-    digestStringAsync: async (algorithm: string, text: string, { encoding = 'hex' } = {}) =>
-      crypto.createHash(algorithm).update(text).digest(encoding),
-  };
-});
 
 const openAuthSession = jest.mocked(openAuthSessionAsync);
 

@@ -56,8 +56,9 @@ async function promptForParameter(
   authorizationEndpoint: string,
   parameterName: string,
 ): Promise<string | null> {
+  // Apple documents a space as %20, where the library writes a plus sign.
+  const url = (await request.makeAuthUrlAsync({ authorizationEndpoint })).replaceAll('+', '%20');
   // promptAsync would wait for redirectUri, but the callback route redirects on to the app's URL.
-  const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
   const browserResult = await openAuthSessionAsync(url, OAUTH_RETURN_URL);
   if (browserResult.type !== 'success') return null;
 
