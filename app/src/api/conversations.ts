@@ -1,6 +1,7 @@
-import { chatEndpoints, hasErrorCode, type Conversation, type Page } from '@keel/core';
+import { chatEndpoints, type Conversation, type Page } from '@keel/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { callApi } from './client';
+import { ignoreNotFound } from './ignoreNotFound';
 import { removeCachedMessages } from './messages';
 import {
   getPagedData,
@@ -82,17 +83,10 @@ export function useRenameConversation(): UseMutationResult<Conversation, Error, 
   });
 }
 
-async function deleteConversation(conversationId: string): Promise<void> {
-  try {
-    await callApi(chatEndpoints.deleteConversation, { conversationId });
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) throw error;
-  }
-}
-
-export function useDeleteConversation(): UseMutationResult<void, Error, string> {
+export function useDeleteConversation(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: deleteConversation,
+    mutationFn: (conversationId: string) =>
+      callApi(chatEndpoints.deleteConversation, { conversationId }).catch(ignoreNotFound),
     onSuccess(_result, conversationId) {
       removeCachedConversation(conversationId);
       void refreshTitles();

@@ -14,6 +14,7 @@ import {
 import { isStoppable } from './stopReply';
 
 const STREAMING_POLL_INTERVAL_MS = 1_500;
+const IMAGE_POLL_INTERVAL_MS = 2_000;
 const MEDIA_POLL_INTERVAL_MS = 5_000;
 
 const polledMediaReplyIds = new Set<string>();
@@ -47,10 +48,11 @@ export async function pollStreamingReply(reply: Message, signal: AbortSignal): P
 }
 
 async function pollMediaReply(reply: Message, signal: AbortSignal): Promise<void> {
+  const intervalMs = reply.tool === 'image' ? IMAGE_POLL_INTERVAL_MS : MEDIA_POLL_INTERVAL_MS;
   polledMediaReplyIds.add(reply.id);
   try {
     for (;;) {
-      await delay(MEDIA_POLL_INTERVAL_MS, { signal });
+      await delay(intervalMs, { signal });
       const state = await fetchReply(reply, signal);
       if (!state) continue;
       if (state.message.status !== 'pending') return cacheFinishedReply(state);

@@ -1,6 +1,6 @@
 import { chatEndpoints, type TitleIndexEntry } from '@keel/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { deburr, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import { callApi } from '../../api/client';
 import {
   getCachedConversation,
@@ -8,20 +8,16 @@ import {
   TITLE_INDEX_QUERY_KEY,
   updateCachedConversation,
 } from '../../api/conversations';
+import { matchesSearch } from '../../formatting/matchesSearch';
 import { accountStorage } from '../../storage/accountStorage';
 import { ChunkedStorage, saveChunkedStorages } from '../../storage/chunkedStorage';
 import { deleteDraft } from './draftStore';
 
 const CURSOR_KEY = 'titleIndexCursor';
 
-interface SearchableTitle {
-  entry: TitleIndexEntry;
-  normalizedTitle: string;
-}
-
 interface TitleIndex {
   storage: ChunkedStorage<TitleIndexEntry>;
-  titles: Map<string, SearchableTitle>;
+  titles: Map<string, TitleIndexEntry>;
   cursor: string | undefined;
 }
 
@@ -32,18 +28,10 @@ export function resetTitleIndex(): void {
   titleIndex = undefined;
 }
 
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replaceAll('’', "'");
-}
-
-function toSearchableTitle(entry: TitleIndexEntry): SearchableTitle {
-  return { entry, normalizedTitle: normalizeText(entry.title) };
-}
-
 async function loadTitleIndex(): Promise<TitleIndex> {
   const storage = new ChunkedStorage<TitleIndexEntry>({ name: 'titleIndex', bucketCount: 16 });
   const [entries, cursor] = await Promise.all([storage.load(), accountStorage.getItem(CURSOR_KEY)]);
-  const titles = new Map(entries.map((entry) => [entry.id, toSearchableTitle(entry)]));
+  const titles = new Map(entries.map((entry) => [entry.id, entry]));
   return { storage, titles, cursor: cursor ?? undefined };
 }
 
@@ -63,7 +51,7 @@ function applyChange({ storage, titles }: TitleIndex, entry: TitleIndexEntry): v
     return;
   }
   storage.set(entry);
-  titles.set(id, toSearchableTitle(entry));
+  titles.set(id, entry);
   if (cachedConversation && cachedConversation.title !== title) {
     updateCachedConversation({ id, title });
   }
@@ -89,10 +77,7 @@ async function syncTitleIndex(signal: AbortSignal): Promise<string | null> {
 
 async function searchTitles(searchText: string): Promise<TitleIndexEntry[]> {
   const { titles } = await getTitleIndex();
-  const terms = normalizeText(searchText).split(/\s+/);
-  const entries = [...titles.values()]
-    .filter(({ normalizedTitle }) => terms.every((term) => normalizedTitle.includes(term)))
-    .map(({ entry }) => entry);
+  const entries = [...titles.values()].filter(({ title }) => matchesSearch(title, searchText));
   return orderBy(entries, ['lastMessageAt'], ['desc']);
 }
 

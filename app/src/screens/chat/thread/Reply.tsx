@@ -1,6 +1,8 @@
 import type { Message, Tool } from '@keel/core';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { AccountabilityCard } from '../../../components/goals/AccountabilityCard';
+import { ProposalCard } from '../../../components/goals/ProposalCard';
 import { playImpactHaptic } from '../../../components/haptics';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
@@ -68,6 +70,12 @@ export function Reply({ message, canRequest, onRequest, onOpenSheet }: ReplyProp
         </Pressable>
         {status === 'streaming' && <ReplyProgress message={message} />}
         {truncation && <Note icon="cut-outline" text={TRUNCATION_NOTES[truncation]} />}
+        <ProposalCard message={message} />
+        <AccountabilityCard
+          message={message}
+          isReplyDisabled={!canRequest}
+          onMakeSmaller={(goalId, taskId) => onRequest({ type: 'split_task', goalId, taskId })}
+        />
         {status === 'failed' && (
           <ReplyFailureCard
             message={message}

@@ -19,7 +19,7 @@ interface FollowLatest {
 export function useFollowLatest(scrollToEnd: () => void): FollowLatest {
   const [isFollowing, setIsFollowing] = useState(true);
   // Layout events can arrive before the next render, so the handlers read a ref.
-  const scrollRef = useRef({ isFollowing: true, isDragging: false, offset: 0, contentHeight: 0 });
+  const scrollRef = useRef({ isFollowing: true, isDragging: false, offset: 0, maxOffset: 0 });
 
   function updateFollowing(value: boolean): void {
     if (scrollRef.current.isFollowing === value) return;
@@ -33,15 +33,13 @@ export function useFollowLatest(scrollToEnd: () => void): FollowLatest {
 
   function handleScroll({ nativeEvent }: ScrollEvent): void {
     const offset = nativeEvent.contentOffset.y;
-    const contentHeight = nativeEvent.contentSize.height;
-    const distanceToEnd = contentHeight - nativeEvent.layoutMeasurement.height - offset;
-    // Shrinking content also lowers the offset, without any scrolling by the user.
-    const hasScrolledUp =
-      offset < scrollRef.current.offset && contentHeight >= scrollRef.current.contentHeight;
-    scrollRef.current.offset = offset;
-    scrollRef.current.contentHeight = contentHeight;
-    if (distanceToEnd <= BOTTOM_THRESHOLD) updateFollowing(true);
-    else if (hasScrolledUp) updateFollowing(false);
+    const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const previous = { ...scrollRef.current };
+    Object.assign(scrollRef.current, { offset, maxOffset });
+    // A layout change can lower the offset too. Screen readers and mouse wheels scroll without a drag.
+    const isUserScroll = previous.isDragging || maxOffset === previous.maxOffset;
+    if (maxOffset - offset <= BOTTOM_THRESHOLD) updateFollowing(true);
+    else if (isUserScroll && offset < previous.offset) updateFollowing(false);
   }
 
   return {
