@@ -1,9 +1,11 @@
 import { loadAttachmentParts } from '../../attachments/loadAttachmentParts';
 import { MODEL_BUDGET } from '../../config/modelBudget';
 import type { StoredUser } from '../../database/collections';
+import { readVersioned } from '../../database/optimisticWrite';
 import type { ModelContentPart, ModelMessage } from '../../services/model/modelProvider';
 import type { Services } from '../../services/services';
 import {
+  getMessageCollection,
   requireMessage,
   type ConversationState,
   type StoredMessage,
@@ -18,7 +20,7 @@ import { readUserData, type UserData } from './userData';
 /** The stored records that one reply is generated from. */
 export interface ContextRecords {
   userMessage: StoredMessage;
-  /** The message that "Turn into tasks" was chosen on. */
+  /** The message that "Turn into tasks" was chosen on, unless it has been replaced since. */
   sourceMessage: StoredMessage | null;
   history: StoredMessage[];
   userData: UserData;
@@ -38,16 +40,17 @@ export async function readContextRecords(
   { user, conversation, reply, userMessage: newUserMessage }: ContextRequest,
 ): Promise<ContextRecords> {
   const { conversationId, turn } = reply;
+  const messages = getMessageCollection(services.firestore, user.authId);
   const location = { userId: user.authId, conversationId };
-  const [userMessage, sourceMessage, history, userData] = await Promise.all([
+  const [userMessage, source, history, userData] = await Promise.all([
     newUserMessage ?? requireMessage(services, location, turn.userMessageId),
     turn.intent.type === 'extract_tasks'
-      ? requireMessage(services, location, turn.intent.sourceMessageId)
+      ? readVersioned(messages.doc(turn.intent.sourceMessageId))
       : null,
     readHistory(services, user.authId, reply),
     readUserData(services, user, conversation, turn),
   ]);
-  return { userMessage, sourceMessage, history, userData };
+  return { userMessage, sourceMessage: source?.record ?? null, history, userData };
 }
 
 export async function buildModelMessages(

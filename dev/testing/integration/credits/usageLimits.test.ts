@@ -1,0 +1,60 @@
+import { getUserReference } from '@keel/functions/database/collections';
+import { describe, expect, it } from 'vitest';
+import { startTestServer } from '../../testServer';
+import { sendScripted } from '../chat/chatFixtures';
+
+const server = await startTestServer();
+
+/** Creates a user who is one event below the limit that `field` counts. */
+async function createClientWith29(field: 'recentRequestTimes' | 'recentRefundTimes') {
+  const client = await server.createSignedInClient();
+  const times = Array(29).fill(server.clock.now().toISOString());
+  await getUserReference(server.firestore, client.userId).update({ [field]: times });
+  return client;
+}
+
+describe('30 paid requests a minute', () => {
+  it('blocks the 31st, counting a refunded one', async () => {
+    const client = await createClientWith29('recentRequestTimes');
+    await sendScripted(server, client, { status: 500 });
+
+    await expect(client.sendMessage()).rejects.toMatchObject({ code: 'paid_request_limit' });
+  });
+
+  it('admits a request a minute later', async () => {
+    const client = await createClientWith29('recentRequestTimes');
+    await client.sendMessage();
+
+    server.clock.advance({ minutes: 1 });
+
+    expect((await client.sendMessage()).message.status).toBe('done');
+  });
+});
+
+describe('30 provoked refunds a day', () => {
+  it('pays the 30th and then blocks before the provider is called', async () => {
+    const client = await createClientWith29('recentRefundTimes');
+    const { text, credits } = await sendScripted(server, client, { refusal: 'No' });
+
+    await expect(client.sendMessage({ text })).rejects.toMatchObject({ code: 'refund_limit' });
+
+    expect(credits).toBe(500);
+    expect(await server.model.getRequests('text', text)).toHaveLength(1);
+  });
+
+  it('does not count a failure of the provider', async () => {
+    const client = await createClientWith29('recentRefundTimes');
+    await sendScripted(server, client, { status: 500 });
+
+    expect((await client.sendMessage()).message.status).toBe('done');
+  });
+
+  it('admits a request 24 hours later', async () => {
+    const client = await createClientWith29('recentRefundTimes');
+    await sendScripted(server, client, { refusal: 'No' });
+
+    server.clock.advance({ hours: 24 });
+
+    expect((await client.sendMessage()).message.status).toBe('done');
+  });
+});
