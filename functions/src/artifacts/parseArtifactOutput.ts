@@ -8,7 +8,7 @@ export interface ArtifactOutput {
   content: string;
 }
 
-const HEADER_LINE_PATTERN = /^\**(title|language|note)\**:\**(.*)$/i;
+const HEADER_LINE_PATTERN = /^\**(Title|Language|Note)\**:\**(.*)$/;
 const SEPARATOR_PATTERN = /^-{3,}$/;
 const OPENING_FENCE_PATTERN = /^(`{3,})(\S*)/;
 const MARKDOWN_LANGUAGES = ['markdown', 'md'];

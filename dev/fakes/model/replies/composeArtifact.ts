@@ -1,5 +1,4 @@
 import { escape } from 'es-toolkit';
-import { composeDrift } from './composeDrift';
 import { composeWebsite } from './composeWebsite';
 import type { Prompt } from './parsePrompt';
 import { extractTopic } from './phrases';
@@ -16,7 +15,7 @@ export function composeArtifact(kind: string, prompt: Prompt): string {
     : composeContent(kind, title);
   return `Title: ${title}
 Language: ${kind === 'code' ? 'python' : 'none'}
-Note: ${note} ${composeDrift(prompt).replaceAll('\n', ' ')}
+Note: ${note}
 ---
 ${content}`;
 }

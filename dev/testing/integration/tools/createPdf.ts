@@ -1,0 +1,13 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+
+/** Returns a PDF with one page for each of `pageTexts`. */
+export function createPdf(
+  pageTexts: string[],
+  options: PDFKit.PDFDocumentOptions = {},
+): Promise<Buffer> {
+  const pdf = new PDFDocument({ ...options, autoFirstPage: false });
+  for (const text of pageTexts) pdf.addPage().text(text);
+  pdf.end();
+  return buffer(pdf);
+}
