@@ -24,6 +24,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 8,
     paddingHorizontal: layout.gutter,
     paddingVertical: 10,
+    marginBottom: 4,
     backgroundColor: colors.surfaceRaised,
   },
 }));

@@ -84,6 +84,10 @@ export function NextPageStatus({ query }: { query: PagedListQuery }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.gutter, paddingBottom: layout.floatingButtonClearance },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: layout.floatingButtonClearance,
+  },
   footer: { alignItems: 'center', gap: 12, paddingVertical: 20 },
 });

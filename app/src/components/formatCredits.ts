@@ -1,4 +1,5 @@
-/** Returns "1 credit" or "5,000 credits". */
+import { formatCount } from '../formatting/counts';
+
 export function formatCredits(credits: number): string {
-  return `${credits.toLocaleString('en-US')} ${credits === 1 ? 'credit' : 'credits'}`;
+  return formatCount(credits, 'credit');
 }

@@ -37,6 +37,8 @@ function renderEditedForm() {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('useDiscardGuard', () => {
   it.each([
     ['Keep editing', 'Form'],
