@@ -32,7 +32,9 @@ export const goalEndpoints = {
     path: '/goals/sync',
     request: z.strictObject({
       // The server validates each mutation separately, so that an invalid one cannot block a queue.
-      mutations: z.array(z.looseObject({ id: idSchema })).max(MAX_MUTATIONS_PER_SYNC),
+      mutations: z
+        .array(z.looseObject({ id: idSchema, recordId: idSchema }))
+        .max(MAX_MUTATIONS_PER_SYNC),
       cursors: syncCursorsSchema,
     }),
     response: syncResponseSchema,

@@ -5,13 +5,17 @@ import {
   isOpenTask,
   mergeGoalMutation,
   mergeTaskMutation,
+  mutationSchema,
   type GoalEdit,
   type GoalUsage,
   type Mutation,
   type Rejection,
   type TaskEdit,
 } from '@keel/core';
+import { formatIssues } from '../config/parseConfig';
 import type { MergedGoal, MergedTask, TaskSummary } from './records';
+
+export type UnvalidatedMutation = Pick<Mutation, 'id' | 'recordId'>;
 
 type Refusal = Omit<Rejection, 'mutationId'>;
 
@@ -40,9 +44,15 @@ export class MutationBatch implements BatchRecords {
     this.usage = stored.usage;
   }
 
-  apply(mutation: Mutation): void {
-    const refusal = isGoalEdit(mutation) ? this.applyToGoal(mutation) : this.applyToTask(mutation);
-    if (refusal) this.rejections.push({ mutationId: mutation.id, ...refusal });
+  apply(candidate: UnvalidatedMutation): void {
+    const refusal = this.validateAndApply(candidate);
+    if (refusal) this.rejections.push({ mutationId: candidate.id, ...refusal });
+  }
+
+  private validateAndApply(candidate: UnvalidatedMutation): Refusal | null {
+    const { data: mutation, error } = mutationSchema.safeParse(candidate);
+    if (!mutation) return { code: 'invalid_request', message: formatIssues(error) };
+    return isGoalEdit(mutation) ? this.applyToGoal(mutation) : this.applyToTask(mutation);
   }
 
   private applyToGoal(mutation: Mutation & GoalEdit): Refusal | null {

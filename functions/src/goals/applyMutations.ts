@@ -3,15 +3,15 @@ import {
   getLastProgressAt,
   isGoalEdit,
   isOpenTask,
+  mutationSchema,
   type Goal,
-  type Mutation,
   type Rejection,
   type Task,
 } from '@keel/core';
-import { compact, isEqual, partition, pick, uniq } from 'es-toolkit';
+import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { stampCommitTime } from '../database/readChanges';
-import { MutationBatch, type BatchRecords } from './MutationBatch';
+import { MutationBatch, type BatchRecords, type UnvalidatedMutation } from './MutationBatch';
 import {
   getGoalCollection,
   getTaskCollection,
@@ -41,7 +41,7 @@ interface TransactionContext {
  */
 export async function applyMutations(
   firestore: Firestore,
-  { userId, mutations, now }: { userId: string; mutations: Mutation[]; now: Date },
+  { userId, mutations, now }: { userId: string; mutations: UnvalidatedMutation[]; now: Date },
 ): Promise<MutationResult> {
   if (mutations.length === 0) return { goals: [], tasks: [], rejections: [] };
   return firestore.runTransaction(async (transaction) => {
@@ -68,19 +68,24 @@ export async function applyMutations(
   });
 }
 
+function getNamedIds(candidate: UnvalidatedMutation): { goalId?: string | null; taskId?: string } {
+  const { recordId } = candidate;
+  const mutation = mutationSchema.safeParse(candidate).data;
+  // The phone needs the stored record to revert an invalid mutation, whose type may be unknown.
+  if (!mutation) return { goalId: recordId, taskId: recordId };
+  if (isGoalEdit(mutation)) return { goalId: recordId };
+  return { goalId: mutation.fields.goalId, taskId: recordId };
+}
+
 async function readNamedRecords(
   { firestore, userId, transaction }: TransactionContext,
-  mutations: Mutation[],
+  mutations: UnvalidatedMutation[],
 ): Promise<BatchRecords> {
-  const [goalMutations, taskMutations] = partition(mutations, (mutation) => isGoalEdit(mutation));
+  const namedIds = mutations.map(getNamedIds);
   const usageSnapshot = await transaction.get(getUsageReference(firestore, userId));
-  const taskIds = taskMutations.map((mutation) => mutation.recordId);
+  const taskIds = compact(namedIds.map(({ taskId }) => taskId));
   const tasks = await readRecords(transaction, getTaskCollection(firestore, userId), taskIds);
-  const goalIds = compact([
-    ...goalMutations.map((mutation) => mutation.recordId),
-    ...mutations.map(({ fields }) => ('goalId' in fields ? fields.goalId : null)),
-    ...[...tasks.values()].map((task) => task.goalId),
-  ]);
+  const goalIds = compact([...namedIds, ...tasks.values()].map(({ goalId }) => goalId));
   const goals = await readRecords(transaction, getGoalCollection(firestore, userId), goalIds);
   return { goals, tasks, usage: usageSnapshot.data() ?? { activeGoalCount: 0, openTaskCount: 0 } };
 }

@@ -1,6 +1,5 @@
-import { goalEndpoints, mutationSchema, type Mutation, type Rejection } from '@keel/core';
+import { goalEndpoints } from '@keel/core';
 import { compact, uniqBy } from 'es-toolkit';
-import { formatIssues } from '../config/parseConfig';
 import { parseChangeCursor, readChanges } from '../database/readChanges';
 import { defineRoute, type Route } from '../http/route';
 import { applyMutations } from './applyMutations';
@@ -8,32 +7,12 @@ import { getGoalCollection, getTaskCollection } from './records';
 
 const PAGE_SIZE = 500;
 
-function parseMutations(candidates: { id: string }[]): {
-  mutations: Mutation[];
-  rejections: Rejection[];
-} {
-  const mutations: Mutation[] = [];
-  const rejections: Rejection[] = [];
-  for (const candidate of candidates) {
-    const { data, error } = mutationSchema.safeParse(candidate);
-    if (data) mutations.push(data);
-    else
-      rejections.push({
-        mutationId: candidate.id,
-        code: 'invalid_request',
-        message: formatIssues(error),
-      });
-  }
-  return { mutations, rejections };
-}
-
 export const goalRoutes: Route[] = [
   defineRoute(goalEndpoints.syncGoals, async ({ services, userId, input }) => {
     const { firestore, clock } = services;
-    const { cursors } = input;
+    const { mutations, cursors } = input;
     // An invalid cursor must fail the request before anything is written.
     for (const cursor of compact([cursors.goals, cursors.tasks])) parseChangeCursor(cursor);
-    const { mutations, rejections } = parseMutations(input.mutations);
     const result = await applyMutations(firestore, { userId, mutations, now: clock.now() });
     const [goalChanges, taskChanges] = await Promise.all([
       readChanges(getGoalCollection(firestore, userId), {
@@ -49,7 +28,7 @@ export const goalRoutes: Route[] = [
       // `uniqBy` keeps the first of two versions, which is the one that was read later.
       goals: uniqBy([...goalChanges.items, ...result.goals], (goal) => goal.id),
       tasks: uniqBy([...taskChanges.items, ...result.tasks], (task) => task.id),
-      rejections: [...rejections, ...result.rejections],
+      rejections: result.rejections,
       cursors: { goals: goalChanges.cursor, tasks: taskChanges.cursor },
       hasMore: goalChanges.hasMore || taskChanges.hasMore,
     };
