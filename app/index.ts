@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { z } from 'zod';
 import { createApp } from './src/createApp';
-import { hostedBilling } from './src/services/hostedBilling';
+import { createHostedBilling, openInBrowser } from './src/services/hostedBilling';
 import { phoneIdentityProviders } from './src/services/phoneIdentityProviders';
 import { createPhoneServices } from './src/services/phoneServices';
 
@@ -26,6 +26,6 @@ registerRootComponent(
     }),
     apiUrl: environment.EXPO_PUBLIC_API_URL.replace(/\/$/, ''),
     identityProviders: phoneIdentityProviders,
-    billing: hostedBilling,
+    billing: createHostedBilling(openInBrowser),
   }),
 );

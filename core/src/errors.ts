@@ -30,6 +30,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   code_attempt_limit: 429,
   paid_request_limit: 429,
   refund_limit: 429,
+  export_limit: 429,
   internal: 500,
   mail_unavailable: 503,
   storage_unavailable: 503,

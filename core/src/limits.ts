@@ -15,4 +15,5 @@ export const LIMITS = {
   pinnedMemoryItems: 10,
   paidRequestsPerMinute: 30,
   provokedRefundsPerDay: 30,
+  exportsPerDay: 5,
 } as const;

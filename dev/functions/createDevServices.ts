@@ -3,11 +3,10 @@ import { createModelProvider } from '@keel/functions/services/model/openAiModelP
 import type { Services } from '@keel/functions/services/services';
 import { createSmtpMailer } from '@keel/functions/services/smtpMailer';
 import { LOOPBACK_HOST } from '../addresses';
+import { DEV_WEBHOOK_SECRET } from '../fakes/billing/sendBillingEvent';
 import { createFakeMediaStore } from '../fakes/mediaStore/fakeMediaStore';
 import { getFakeModelVariables } from '../fakes/model/fakeModelClient';
 import { createFakeOAuthClient } from '../fakes/oauth/fakeOAuthClient';
-
-export const DEV_WEBHOOK_SECRET = `whsec_${btoa('development-webhook-secret')}`;
 
 export interface DevAddresses {
   /** Address of the API as the app reaches it. */
@@ -38,9 +37,9 @@ export function createDevServices(options: DevServiceOptions): Services {
     MAIL_FROM: 'Keel <hello@example.com>',
     GOOGLE_CLIENT_ID: 'development',
     APPLE_CLIENT_ID: 'development',
-    CHECKOUT_URL_IOS: `${publicFakesUrl}/billing/checkout`,
-    CHECKOUT_URL_ANDROID: `${publicFakesUrl}/billing/checkout`,
-    BILLING_PORTAL_URL: `${publicFakesUrl}/billing/portal`,
+    CHECKOUT_URL_IOS: 'https://example.com/checkout',
+    CHECKOUT_URL_ANDROID: 'https://example.com/checkout',
+    BILLING_PORTAL_URL: 'https://example.com/portal',
     BILLING_WEBHOOK_SECRET: DEV_WEBHOOK_SECRET,
     ...variables,
   });

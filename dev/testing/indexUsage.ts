@@ -58,6 +58,8 @@ export async function findUndeclaredIndexes(projectId: string): Promise<string[]
 function isAutomaticIndex({ collectionGroup, queryScope, fields }: Index): boolean {
   const [field, ...otherFields] = fields;
   if (!field) return true;
+  // Equality filters on these map keys are served by merging single-field indexes.
+  if (fields.every(({ fieldPath }) => fieldPath.startsWith('searchTerms.'))) return true;
   const hasOverride = fieldOverrides.some(
     (override) =>
       override.collectionGroup === collectionGroup && override.fieldPath === field.fieldPath,

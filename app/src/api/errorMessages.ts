@@ -15,6 +15,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   conflict: 'This was changed on another device. Refresh and try again.',
   email_unverified: 'That account’s email isn’t verified. Continue with email instead.',
   export_in_progress: 'Your export is already being prepared.',
+  export_limit: `You can export ${LIMITS.exportsPerDay} times a day. Try again tomorrow.`,
   insufficient_credits: 'Not enough credits',
   internal: 'Something went wrong on our side. Try again in a moment.',
   invalid_request: 'Keel couldn’t accept that. Check what you entered and try again.',

@@ -1,5 +1,6 @@
 import type { User } from '@keel/core';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 /** Subcollections of `users/{userId}`. `userId` is the Firebase Auth uid throughout the server. */
 export const USER_COLLECTION_NAMES = [
@@ -28,6 +29,9 @@ export const SERVER_COLLECTION_NAMES = [
   'signInCodes',
 ] as const;
 export type ServerCollectionName = (typeof SERVER_COLLECTION_NAMES)[number];
+
+/** A Firebase Auth uid that arrives outside an ID token. It is safe as a document id. */
+export const userIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
 
 export interface StoredUser extends User {
   /** The part of `credits` that expires at the end of the Pro period. */

@@ -29,7 +29,11 @@ export async function verifyIdToken(
 export async function authenticateUser(services: Services, request: Request): Promise<Caller> {
   const { uid: userId } = await verifyIdToken(services, request);
   const user = (await getUserReference(services.firestore, userId).get()).data();
-  if (!user) throw new ApiError('user_not_created', `User ${userId} does not exist`);
+  if (!user) {
+    // Throws `account_deleted` if the token has outlived its account.
+    await verifyIdToken(services, request, { checkRevoked: true });
+    throw new ApiError('user_not_created', `User ${userId} does not exist`);
+  }
   if (user.deletedAt) throw new ApiError('account_deleted', `User ${userId} is being deleted`);
   return { userId, user };
 }

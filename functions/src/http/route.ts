@@ -48,7 +48,15 @@ export function parseInput<Input extends z.ZodType>(
   request: Request,
 ): z.output<Input> {
   const fields: unknown = hasRequestBody(endpoint) ? request.body : request.query;
-  const result = endpoint.request.safeParse({ ...(fields as object), ...request.params });
+  return parseRequestFields(endpoint.request, { ...(fields as object), ...request.params });
+}
+
+/** Parses `fields`, or throws `invalid_request` with the name of each invalid field. */
+export function parseRequestFields<Schema extends z.ZodType>(
+  schema: Schema,
+  fields: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(fields);
   if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error));
   return result.data;
 }
