@@ -38,14 +38,14 @@ runCommand(async () => {
   const modelVariables = readModelVariables();
 
   console.log('Starting the emulators…');
-  const services = await startBackend({
+  await startBackend({
     stackName: 'development',
     settings: { publicHost, portOffset: 0, modelVariables },
     dataDirectory: path.join(DEV_DIRECTORY, '.data'),
     isInteractive: true,
     onMail: printMail,
   });
-  await seedAccount(services, SEED_EMAIL);
+  await seedAccount(SEED_EMAIL, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
   console.log(`
 Keel is running.
