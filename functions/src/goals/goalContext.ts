@@ -39,7 +39,7 @@ export interface GoalFacts extends Goal, TaskSummary {
 interface TaskLists {
   /** Most recently due first. */
   overdueTasks: Task[];
-  /** Open tasks that are not overdue: the soonest due, then undated ones in list order. */
+  /** Open tasks that are not overdue: the soonest due, then the latest undated ones. */
   openTasks: Task[];
   postponedTasks: Task[];
   /** Newest first. */
@@ -119,14 +119,14 @@ async function readTaskLists(tasks: Query<StoredTask>, today: string): Promise<T
     await Promise.all([
       readTasks(open.where('dueDate', '<', today).orderBy('dueDate', 'desc'), READ_LIMITS.overdue),
       readTasks(open.where('dueDate', '>=', today).orderBy('dueDate'), READ_LIMITS.upcoming),
-      readTasks(open.where('dueDate', '==', null).orderBy('position'), READ_LIMITS.undated),
+      readTasks(open.where('dueDate', '==', null).orderBy('position', 'desc'), READ_LIMITS.undated),
       readTasks(
         open.where('postponeCount', '>=', CHRONIC_POSTPONE_COUNT).orderBy('postponeCount', 'desc'),
         READ_LIMITS.postponed,
       ),
       readTasks(selectCompletedTasks(tasks), READ_LIMITS.completed),
     ]);
-  const openTasks = [...upcomingTasks, ...undatedTasks];
+  const openTasks = [...upcomingTasks, ...undatedTasks.toReversed()];
   return { overdueTasks, openTasks, postponedTasks, recentCompletions };
 }
 
