@@ -4,6 +4,7 @@ import { buildGoal, buildTask, seedGoals } from '../dev/testing/goalFixtures';
 import {
   getComposer,
   getThread,
+  getUserMessage,
   goBack,
   openNewChat,
   selectTool,
@@ -45,8 +46,9 @@ test(
     await sendMessage(page, 'Hello again');
     await waitForReplyCount(page, 2);
 
-    await expect(getThread(page).getByText('You’re drifting')).toHaveCount(1);
-    await expect(getThread(page).getByText('Launch the beta', { exact: true })).toHaveCount(1);
+    const card = page.getByRole('group', { name: 'Goal check-in' });
+    await expect(card).toHaveCount(1);
+    await expect(card).toContainText('Launch the beta');
   },
 );
 
@@ -109,6 +111,6 @@ test('opens a recent chat offline after a restart, with sending disabled', async
   await page.reload();
   await getComposer(page).fill('Are you there?');
 
-  await expect(getThread(page).getByText('Plan my week', { exact: true })).toBeVisible();
+  await expect(getUserMessage(page, 'Plan my week')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
 });

@@ -10,6 +10,10 @@ export function getThread(page: Page): Locator {
   return page.getByTestId('message-list');
 }
 
+export function getUserMessage(page: Page, text: string): Locator {
+  return getThread(page).getByRole('button', { name: text, exact: true });
+}
+
 export async function openNewChat(page: Page): Promise<void> {
   await page.goto('/');
   await page.getByRole('button', { name: 'New chat' }).click();

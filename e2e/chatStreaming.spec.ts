@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
-import { getThread, goBack, openNewChat, sendMessage, waitForReplyCount } from './chatActions';
+import {
+  getThread,
+  getUserMessage,
+  goBack,
+  openNewChat,
+  sendMessage,
+  waitForReplyCount,
+} from './chatActions';
 import { createMarker, expect, model, setOffline, test } from './fixtures';
 
 function buildParagraphs(label: string, count: number): string {
@@ -146,11 +153,11 @@ test('loads older messages when scrolled to the top', async ({ page, account }) 
     await account.sendMessage({ conversationId, text: `Question ${number}` });
   }
   await page.goto(`/chat/${conversationId}`);
-  await expect(getThread(page).getByText('Question 20', { exact: true })).toBeVisible();
+  await expect(getUserMessage(page, 'Question 20')).toBeVisible();
 
   await expect(async () => {
     await getThread(page).evaluate((list) => (list.scrollTop = 0));
-    await expect(getThread(page).getByText('Question 1', { exact: true })).toBeVisible({
+    await expect(getUserMessage(page, 'Question 1')).toBeVisible({
       timeout: 500,
     });
   }).toPass();
