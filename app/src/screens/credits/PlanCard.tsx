@@ -27,12 +27,12 @@ export function PlanCard({ user }: { user: User }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text color="textSecondary">
+        <View style={styles.amount}>
           <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.balance}>
             {user.credits.toLocaleString('en-US')}
           </Text>
-          {user.credits === 1 ? ' credit' : ' credits'}
-        </Text>
+          <Text color="textSecondary">{user.credits === 1 ? 'credit' : 'credits'}</Text>
+        </View>
         <Badge label={isPro ? 'Pro plan' : 'Free plan'} tone={isPro ? 'accent' : 'neutral'} />
       </View>
       <Text variant="small" color="textSecondary">
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   balance: { fontSize: 44, lineHeight: 52 },
 });
