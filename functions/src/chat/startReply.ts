@@ -77,7 +77,12 @@ async function addTurn(
     throw new ApiError('conflict', `requestId: ${requestId} is already in use`);
   }
   assertToolAccepts(services, plan);
-  if (conversation) await assertConversationAccepts(services, userId, conversation.record, plan);
+  if (conversation) assertConversationAccepts(services, conversation.record, plan);
+  const activeReplyId = conversation?.record.activeReplyId;
+  if (activeReplyId && (await expireActiveReply(services, userId, activeReplyId))) {
+    // The refund changed the balance and the conversation, so both are read again.
+    return addTurn(services, batch, userId, request);
+  }
 
   const charge = { messageId: requestId, tool: plan.toolRequest.tool, amount: plan.price };
   const { reservation, credits } = reserveCredits(services, batch, user, charge);
@@ -135,22 +140,28 @@ function assertToolAccepts({ modelProvider }: Services, plan: TurnPlan): void {
   if (plan.type === 'prompt') assertToolInput(plan.toolRequest, plan.text, plan.attachments.length);
 }
 
-async function assertConversationAccepts(
-  services: Services,
-  userId: string,
+function assertConversationAccepts(
+  { clock }: Services,
   conversation: StoredConversation,
   plan: TurnPlan,
-): Promise<void> {
-  const { id, activeReplyId, lastUserMessageId } = conversation;
-  if (!isConversationReadable(conversation, services.clock.now())) {
+): void {
+  const { id, lastUserMessageId } = conversation;
+  if (!isConversationReadable(conversation, clock.now())) {
     throw new ApiError('not_found', `conversationId: no conversation ${id}`);
   }
   if (plan.type === 'prompt' && plan.isEdit && plan.userMessageId !== lastUserMessageId) {
     throw new ApiError('conflict', 'action.messageId: only the last user message can be edited');
   }
-  const activeReply = activeReplyId && (await readReply(services, userId, activeReplyId));
-  if (!activeReply || activeReply.record.status !== 'streaming') return;
-  // Failing the reply changes the conversation, so this attempt's commit fails and is repeated.
-  if (await failReplyIfLeaseExpired(services, userId, activeReply.record)) return;
-  throw new ApiError('reply_in_progress', `Reply ${activeReplyId} is streaming`);
+}
+
+/** Fails a streaming reply whose lease has expired and returns true. Throws if its lease is held. */
+async function expireActiveReply(
+  services: Services,
+  userId: string,
+  replyId: string,
+): Promise<boolean> {
+  const reply = (await readReply(services, userId, replyId))?.record;
+  if (reply?.status !== 'streaming') return false;
+  if (await failReplyIfLeaseExpired(services, userId, reply)) return true;
+  throw new ApiError('reply_in_progress', `Reply ${replyId} is streaming`);
 }

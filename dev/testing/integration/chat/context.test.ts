@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountEndpoints, memoryEndpoints } from '@keel/core';
 import { getServerCollection } from '@keel/functions/database/collections';
 import type { Job } from '@keel/functions/jobs/job';
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import type { SignedInClient } from '../../../functions/accounts';
 import { startTestServer } from '../../testServer';
@@ -119,6 +120,17 @@ describe('the history', () => {
       { role: 'assistant', content: 'One' },
       { role: 'user', content: second.text },
     ]);
+  });
+
+  it('keeps the newest 40 messages', async () => {
+    const client = await server.createSignedInClient();
+    const conversationId = randomUUID();
+    for (const index of range(21)) await client.sendMessage({ conversationId, text: `${index}` });
+
+    const { body } = await captureModelRequest(server, client, { conversationId });
+
+    expect(body.messages?.slice(1, -1)).toHaveLength(40);
+    expect(body.messages?.[1]).toEqual({ role: 'user', content: '1' });
   });
 
   it('keeps the newest 120,000 characters', async () => {

@@ -140,6 +140,14 @@ describe('a reply whose function died', () => {
     expect(state).toMatchObject({ message: { status: 'done' }, credits: 499 });
   });
 
+  it('pays for the next message with its refund', async () => {
+    const client = await server.createSignedInClient({ credits: 1 });
+    const { conversationId } = await storeAbandonedReply(server, client);
+    server.clock.advance({ seconds: 30 });
+
+    expect((await client.sendMessage({ conversationId })).message.status).toBe('done');
+  });
+
   it('is refunded once by parallel reads', async () => {
     const { client, requestId } = await arrangeExpiredLease();
 
