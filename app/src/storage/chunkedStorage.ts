@@ -15,10 +15,14 @@ interface ChunkedStorageOptions<Item> {
 interface Bucket {
   key: string;
   lineById: Map<string, string>;
-  byteCount: number;
 }
 
 const textEncoder = new TextEncoder();
+
+/** Returns the UTF-8 size of `line` with its line break. */
+function measureLine(line: string | undefined): number {
+  return line === undefined ? 0 : textEncoder.encode(line).length + 1;
+}
 
 function hashId(id: string): number {
   let hash = 0;
@@ -41,13 +45,12 @@ export class ChunkedStorage<Item extends { id: string }> {
     this.buckets = range(bucketCount).map((index) => ({
       key: `${name}/${index}`,
       lineById: new Map(),
-      byteCount: 0,
     }));
     this.serialize = serialize ?? JSON.stringify;
     this.deserialize = deserialize ?? JSON.parse;
   }
 
-  /** UTF-8 size of the rows at the latest load or save. */
+  /** UTF-8 size of the rows, including the changes that are not saved yet. */
   get byteCount(): number {
     return this.totalByteCount;
   }
@@ -58,7 +61,7 @@ export class ChunkedStorage<Item extends { id: string }> {
     return this.buckets.flatMap((bucket, index) => {
       const row = rows[index];
       if (!row) return [];
-      this.measureRow(bucket, row);
+      this.totalByteCount += measureLine(row);
       return row.split('\n').map((line) => {
         const item = this.deserialize(line);
         bucket.lineById.set(item.id, line);
@@ -69,28 +72,33 @@ export class ChunkedStorage<Item extends { id: string }> {
 
   set(item: Item): void {
     const bucket = this.getBucket(item.id);
-    bucket.lineById.set(item.id, this.serialize(item));
+    const line = this.serialize(item);
+    const previousLine = bucket.lineById.get(item.id);
+    if (line === previousLine) return;
+    bucket.lineById.set(item.id, line);
+    this.totalByteCount += measureLine(line) - measureLine(previousLine);
     this.changedBuckets.add(bucket);
   }
 
   delete(id: string): void {
     const bucket = this.getBucket(id);
+    this.totalByteCount -= measureLine(bucket.lineById.get(id));
     if (bucket.lineById.delete(id)) this.changedBuckets.add(bucket);
   }
 
   /** Removes every item, including those that were never loaded. */
   clear(): void {
     for (const bucket of this.buckets) bucket.lineById.clear();
+    this.totalByteCount = 0;
     this.markAllChanged();
   }
 
   /** For `saveChunkedStorages`: returns the rows that changed since the previous call. */
   takeChangedEntries(): StorageEntry[] {
-    const entries = [...this.changedBuckets].map((bucket): StorageEntry => {
-      const row = [...bucket.lineById.values()].join('\n');
-      this.measureRow(bucket, row);
-      return [bucket.key, row];
-    });
+    const entries = [...this.changedBuckets].map(({ key, lineById }): StorageEntry => [
+      key,
+      [...lineById.values()].join('\n'),
+    ]);
     this.changedBuckets.clear();
     return entries;
   }
@@ -101,12 +109,6 @@ export class ChunkedStorage<Item extends { id: string }> {
 
   private getBucket(id: string): Bucket {
     return this.buckets[hashId(id) % this.buckets.length] as Bucket;
-  }
-
-  private measureRow(bucket: Bucket, row: string): void {
-    const byteCount = textEncoder.encode(row).length;
-    this.totalByteCount += byteCount - bucket.byteCount;
-    bucket.byteCount = byteCount;
   }
 }
 

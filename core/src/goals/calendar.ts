@@ -35,11 +35,6 @@ export function toCalendarDate(instant: Date, timeZone: string): string {
   return toWallClock(instant, timeZone).slice(0, 10);
 }
 
-/** Returns the `HH:mm` time of `instant` in `timeZone`. */
-export function toTimeOfDay(instant: Date, timeZone: string): string {
-  return toWallClock(instant, timeZone).slice(11);
-}
-
 /**
  * Returns the instant at which the clocks of `timeZone` show `date` and `timeOfDay`. A time that
  * daylight saving skips moves forward by the gap; a repeated time is its first occurrence.

@@ -70,7 +70,10 @@ export function summarizeGoal(
   };
 }
 
-/** Returns the open tasks due on `date`, except those of finished and dropped goals. */
+/**
+ * Returns the open tasks due on `date`, except those of finished and dropped goals. A task whose
+ * goal another device deleted is included, as a to-do.
+ */
 export function selectTasksDueOn(records: GoalRecords, date: string): Task[] {
   return records.openByDueDate
     .getTasks(date)

@@ -14,16 +14,6 @@ export function useTask(taskId: string): Task | undefined {
   return useGoalRecords((records) => records.getTask(taskId));
 }
 
-/** A null `goalId` selects the tasks without a goal. */
-export function useOpenTasks(goalId: string | null): readonly Task[] {
-  return useGoalRecords((records) => records.getOpenTasks(goalId));
-}
-
-/** A null `goalId` selects the tasks without a goal. */
-export function useCompletedTasks(goalId: string | null): readonly Task[] {
-  return useGoalRecords((records) => records.getCompletedTasks(goalId));
-}
-
 export function useOverdueTasks(): readonly Task[] {
   const today = useToday();
   return useGoalRecords((records) => selectOverdueTasks(records, today));

@@ -84,7 +84,7 @@ export function reorderTask(editor: Editor, taskId: string, toIndex: number): vo
   const { records } = editor;
   const task = records.getTask(taskId);
   if (!task) return;
-  const openTasks = records.getOpenTasks(records.getGoal(task.goalId)?.id ?? null);
+  const openTasks = records.getOpenTasks(task.goalId);
   for (const { id, position } of getReorderedPositions(openTasks, taskId, toIndex)) {
     writeTaskFields(editor, id, { position });
   }

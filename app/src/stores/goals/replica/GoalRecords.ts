@@ -77,12 +77,12 @@ export class GoalRecords {
 
   /** Returns the open tasks of a goal by position; for null, those without a goal. */
   getOpenTasks(goalId: string | null): readonly Task[] {
-    return this.getTaskList(this.openByGoal, goalId);
+    return this.openByGoal.getTasks(goalId ?? NO_GOAL_KEY);
   }
 
   /** Returns the completed tasks of a goal, newest first; for null, those without a goal. */
   getCompletedTasks(goalId: string | null): readonly Task[] {
-    return this.getTaskList(this.completedByGoal, goalId);
+    return this.completedByGoal.getTasks(goalId ?? NO_GOAL_KEY);
   }
 
   setGoal(goalId: string, goal: Goal | undefined): void {
@@ -101,13 +101,5 @@ export class GoalRecords {
     }
     if (task) this.tasks.set(taskId, task);
     else this.tasks.delete(taskId);
-  }
-
-  private getTaskList(index: TaskIndex, goalId: string | null): readonly Task[] {
-    if (goalId) return index.getTasks(goalId);
-    // One device can add a task to a goal while another deletes the goal. The task becomes a to-do.
-    const keys = index.getKeys().filter((key) => !this.getGoal(key));
-    if (keys.length <= 1) return index.getTasks(keys[0] ?? NO_GOAL_KEY);
-    return keys.flatMap((key) => index.getTasks(key)).sort(index.compareTasks);
   }
 }

@@ -17,8 +17,8 @@ const METADATA_KEY = 'goals/metadata';
 
 /** The share of Android's 6 MB of AsyncStorage that tasks and the queue may use. */
 const MAX_BYTE_COUNT = 3_500_000;
-/** Completed tasks that one eviction removes, about 400 KB. */
-const EVICTED_TASK_COUNT = 2_000;
+/** Size after an eviction. The margin keeps evictions, which visit every task, rare. */
+const EVICTION_TARGET_BYTE_COUNT = 3_200_000;
 
 export interface SyncProgress {
   cursors: SyncCursors;
@@ -111,7 +111,7 @@ export class ReplicaStorage {
 
   /** `tasks` is read only when the stored size exceeds `MAX_BYTE_COUNT`. */
   save({ cursors, hasSynced }: SyncProgress, tasks: Iterable<Task>): Promise<void> {
-    if (this.tasks.byteCount + this.queue.byteCount > MAX_BYTE_COUNT) this.evictOldestTasks(tasks);
+    if (this.byteCount > MAX_BYTE_COUNT) this.evictOldestTasks(tasks);
     const metadata: Metadata = {
       formatVersion: FORMAT_VERSION,
       // Without a task cursor, the first sync after a restart downloads the evicted tasks again.
@@ -125,12 +125,14 @@ export class ReplicaStorage {
     );
   }
 
+  private get byteCount(): number {
+    return this.tasks.byteCount + this.queue.byteCount;
+  }
+
   private evictOldestTasks(tasks: Iterable<Task>): void {
-    const oldestTasks = [...tasks]
-      .filter((task) => task.done && !task.deletedAt && !this.evictedTaskIds.has(task.id))
-      .sort(compareByCompletion)
-      .slice(-EVICTED_TASK_COUNT);
-    for (const { id } of oldestTasks) {
+    const completedTasks = [...tasks].filter((task) => task.done && !task.deletedAt);
+    for (const { id } of completedTasks.sort(compareByCompletion).reverse()) {
+      if (this.byteCount <= EVICTION_TARGET_BYTE_COUNT) return;
       this.tasks.delete(id);
       this.evictedTaskIds.add(id);
     }

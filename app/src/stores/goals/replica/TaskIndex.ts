@@ -16,7 +16,7 @@ export class TaskIndex {
     /** Returns null for a task that the index excludes. */
     private readonly getKey: (task: Task) => string | null,
     /** Must be a total order. */
-    readonly compareTasks: (first: Task, second: Task) => number,
+    private readonly compareTasks: (first: Task, second: Task) => number,
   ) {}
 
   getKeys(): string[] {
