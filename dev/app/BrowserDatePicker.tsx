@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { DatePickerFrame } from '@keel/app/src/components/goals/DatePickerFrame';
+import { DatePickerSheet } from '@keel/app/src/components/goals/DatePickerSheet';
 import type { DatePickerProps } from '@keel/app/src/services/datePicker';
 import { fontFamilies, radii, typography, useTheme } from '@keel/app/src/theme';
 
@@ -14,7 +14,11 @@ export function BrowserDatePicker({
   const [draftValue, setDraftValue] = useState(initialValue);
 
   return (
-    <DatePickerFrame onConfirm={() => onConfirm(draftValue || initialValue)} onCancel={onCancel}>
+    <DatePickerSheet
+      mode={mode}
+      onConfirm={() => onConfirm(draftValue || initialValue)}
+      onCancel={onCancel}
+    >
       <input
         type={mode}
         aria-label={mode === 'date' ? 'Chosen date' : 'Chosen time'}
@@ -22,7 +26,7 @@ export function BrowserDatePicker({
         value={draftValue}
         onChange={(event) => setDraftValue(event.target.value)}
         style={{
-          marginTop: 8,
+          margin: 12,
           padding: 12,
           border: `1px solid ${colors.controlBorder}`,
           borderRadius: radii.tile,
@@ -33,6 +37,6 @@ export function BrowserDatePicker({
           fontSize: typography.body.fontSize,
         }}
       />
-    </DatePickerFrame>
+    </DatePickerSheet>
   );
 }

@@ -10,7 +10,7 @@ export interface DatePickerProps {
 }
 
 /**
- * Open for as long as it is mounted: inline on iOS, as a dialog on Android. The parent unmounts it
+ * Open for as long as it is mounted: as a sheet on iOS, as a dialog on Android. The parent unmounts it
  * in `onConfirm` and `onCancel`.
  */
 export type DatePickerComponent = ComponentType<DatePickerProps>;

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { DatePickerFrame } from '../components/goals/DatePickerFrame';
+import { DatePickerSheet } from '../components/goals/DatePickerSheet';
 import { parseTimeOfDay } from '../formatting/dates';
 import { useTheme } from '../theme';
 import type { DatePickerProps } from './datePicker';
@@ -55,7 +55,11 @@ function IosDatePicker({ mode, initialValue, onConfirm, onCancel }: DatePickerPr
   const [draftValue, setDraftValue] = useState(() => parse(initialValue));
 
   return (
-    <DatePickerFrame onConfirm={() => onConfirm(serialize(draftValue))} onCancel={onCancel}>
+    <DatePickerSheet
+      mode={mode}
+      onConfirm={() => onConfirm(serialize(draftValue))}
+      onCancel={onCancel}
+    >
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
@@ -64,6 +68,6 @@ function IosDatePicker({ mode, initialValue, onConfirm, onCancel }: DatePickerPr
         accentColor={colors.accentText}
         onValueChange={(_event, value) => setDraftValue(value)}
       />
-    </DatePickerFrame>
+    </DatePickerSheet>
   );
 }

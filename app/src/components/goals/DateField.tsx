@@ -45,7 +45,7 @@ export function DateField({
   return (
     <View>
       <Text variant="label" color="textSecondary">
-        {label}
+        {value === null || isCustomDate ? label : `${label} · ${formatShortDate(value, today)}`}
       </Text>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {shortcuts.map(({ label, date }) => (

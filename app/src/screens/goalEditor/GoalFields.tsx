@@ -1,7 +1,6 @@
 import { LIMITS } from '@keel/core';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { DateField } from '../../components/goals/DateField';
 import { getTargetDateShortcuts } from '../../components/goals/dateShortcuts';
@@ -26,11 +25,9 @@ export function GoalFields({
         placeholder="Run a half marathon"
         characterLimit={LIMITS.goalTitleLength}
         autoFocus={autoFocus}
-        multiline
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('reason')}
-        style={styles.titleInput}
       />
       <FormTextField
         control={control}
@@ -51,5 +48,3 @@ export function GoalFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({ titleInput: { minHeight: 48 } });

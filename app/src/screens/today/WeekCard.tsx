@@ -41,6 +41,6 @@ export function WeekCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 2, marginTop: 10, paddingTop: 6 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 10 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

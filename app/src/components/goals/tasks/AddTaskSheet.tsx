@@ -43,7 +43,9 @@ function AddTaskForm({ isOpen, onClose, defaults = {} }: AddTaskSheetProps): Rea
     AccessibilityInfo.announceForAccessibility('Task added');
     setAddedTaskId(taskId);
     setFocus('title');
-    reset(getTaskFormValues({ goalId: values.goalId, dueDate: values.dueDate }));
+    reset(getTaskFormValues({ goalId: values.goalId, dueDate: values.dueDate }), {
+      keepFieldsRef: true,
+    });
   }
 
   function submitForm(): void {
@@ -85,6 +87,8 @@ function AddTaskForm({ isOpen, onClose, defaults = {} }: AddTaskSheetProps): Rea
         hasDetails={hasDetails}
         titleInputProps={{
           autoFocus: true,
+          multiline: false,
+          blurOnSubmit: false,
           submitBehavior: 'submit',
           returnKeyType: 'next',
           onSubmitEditing: () => (hasTypedTitle() ? submitForm() : onClose()),

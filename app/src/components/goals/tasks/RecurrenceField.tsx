@@ -65,7 +65,9 @@ export function RecurrenceField({
             <Chip
               key={day}
               role="checkbox"
-              label={DAY_NAMES[day] ?? ''}
+              label={DAY_NAMES[day]?.charAt(0) ?? ''}
+              aria-label={DAY_NAMES[day]}
+              style={styles.day}
               isSelected={daysOfWeek.includes(day)}
               onPress={() => toggleDay(day)}
             />
@@ -83,5 +85,6 @@ export function RecurrenceField({
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  day: { flexGrow: 1, flexBasis: 40, minWidth: 40, maxWidth: 64, paddingHorizontal: 1 },
 });

@@ -15,10 +15,7 @@ import { TimeField } from './TimeField';
 
 interface TaskFieldsProps {
   control: Control<TaskFormValues>;
-  titleInputProps?: Pick<
-    TextInputProps,
-    'autoFocus' | 'submitBehavior' | 'returnKeyType' | 'onSubmitEditing'
-  >;
+  titleInputProps?: Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'>;
   /** False hides everything but the title and the due date. */
   hasDetails?: boolean;
 }

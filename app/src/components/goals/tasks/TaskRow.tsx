@@ -29,7 +29,15 @@ export function TaskRow({ task, variant, onOpen, ...props }: TaskRowProps): Reac
   const today = useToday();
   const goal = useGoal(variant === 'goal' ? null : task.goalId);
   const dateText = getDateText(task, variant, today);
-  const detailText = joinDetails([!task.done && formatTaskSchedule(task), goal?.title]);
+  const postponeText =
+    !task.done && task.postponeCount >= CHRONIC_POSTPONE_COUNT && `Moved ${task.postponeCount}×`;
+  // The drag handle of a goal's list leaves no width for a badge.
+  const hasBadge = variant !== 'goal';
+  const detailText = joinDetails([
+    !task.done && formatTaskSchedule(task),
+    !hasBadge && postponeText,
+    goal?.title,
+  ]);
   const isOverdue = !task.done && task.dueDate !== null && task.dueDate < today;
 
   return (
@@ -54,9 +62,7 @@ export function TaskRow({ task, variant, onOpen, ...props }: TaskRowProps): Reac
             </Text>
           )}
         </View>
-        {!task.done && task.postponeCount >= CHRONIC_POSTPONE_COUNT && (
-          <Badge label={`Moved ${task.postponeCount}×`} tone="accent" />
-        )}
+        {hasBadge && postponeText && <Badge label={postponeText} tone="accent" />}
         {!task.done && task.recurrence && (
           <Icon name="repeat-outline" size={18} color="textMuted" />
         )}
