@@ -38,8 +38,11 @@ function TabContent({ tab }: { tab: LibraryTab }): ReactElement {
       return <ConversationList includesPrivate={false} />;
     case 'todos':
       return <TodoList />;
-    default:
+    case 'prompts':
       return <PromptList />;
+    default:
+      // SCAFFOLD: <MediaGrid kind={tab} />
+      return <View />;
   }
 }
 

@@ -12,8 +12,8 @@ import { PagedList } from '../../components/PagedList';
 import { createThemedStyles } from '../../theme';
 import { PromptMenu } from '../promptEditor/PromptMenu';
 
-/** More than two lines can show. Laying out a whole 100,000-character body would be slow. */
-const PREVIEW_LENGTH = 300;
+/** More than one line can show. Laying out a whole 100,000-character body would be slow. */
+const PREVIEW_LENGTH = 200;
 
 export function PromptList(): ReactElement {
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ function PromptRow({ prompt, onOpenMenu }: PromptRowProps): ReactElement {
         title={prompt.title}
         subtitle={prompt.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
         leading={<IconTile icon="bookmark-outline" />}
-        numberOfLines={2}
+        numberOfLines={1}
         onPress={() => navigation.navigate('PromptEditor', { promptId: prompt.id })}
         onLongPress={onOpenMenu}
         style={styles.content}

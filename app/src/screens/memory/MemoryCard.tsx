@@ -23,12 +23,12 @@ export function MemoryCard({ item, onPress }: MemoryCardProps): ReactElement {
       <View style={styles.header}>
         <View style={styles.badges}>
           <Badge label={MEMORY_KIND_LABELS[item.kind]} />
-          {item.pinned && <Badge label="Pinned" icon="pin-outline" tone="accent" />}
+          {item.pinned && <Badge label="Pinned" icon="pin" tone="accent" />}
         </View>
         <Icon name="ellipsis-horizontal" size={18} color="textSecondary" />
       </View>
       <Text>{item.text}</Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
         {`${describeOrigin(item)} · ${date}`}
       </Text>
     </Card>

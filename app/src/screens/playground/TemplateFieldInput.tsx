@@ -22,6 +22,7 @@ export function TemplateFieldInput({
       name={field.key}
       label={formatLabel(field)}
       placeholder={field.example}
+      enterKeyHint={field.type === 'text' ? 'done' : undefined}
       multiline={field.type === 'longtext'}
     />
   );
