@@ -11,6 +11,7 @@ import {
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { playSuccessHaptic } from '../haptics';
+import { Text } from '../Text';
 import { PendingChanges } from './proposal/PendingChanges';
 import { useProposalDraftStore } from './proposal/proposalDraftStore';
 import { ProposalHeader } from './proposal/ProposalHeader';
@@ -63,16 +64,26 @@ function ProposalContent({
         <PendingChanges messageId={message.id} changes={changes} onAccept={acceptChanges} />
       )}
       {canUndo && (
-        <Button
-          label="Undo"
-          aria-label="Undo these changes"
-          variant="outline"
-          size="small"
-          onPress={undoChanges}
-        />
+        // Undo is beside the position of the accept button, so that a double tap does not undo.
+        <View style={styles.undoRow}>
+          <Text variant="small" color="textSecondary" style={styles.undoText}>
+            Changed your mind?
+          </Text>
+          <Button
+            label="Undo"
+            aria-label="Undo these changes"
+            variant="outline"
+            size="small"
+            onPress={undoChanges}
+          />
+        </View>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8 } });
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  undoRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  undoText: { flex: 1 },
+});
