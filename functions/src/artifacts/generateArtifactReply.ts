@@ -1,12 +1,12 @@
 import { artifactSummarySchema, LIMITS, type Artifact, type ArtifactKind } from '@keel/core';
 import type { ReplyContext, ReplyGenerator } from '../chat/replyGenerator';
+import { MODEL_BUDGET } from '../config/modelBudget';
 import { truncateText } from '../truncateText';
 import { buildArtifactMessages } from './buildArtifactMessages';
 import { parseArtifactOutput, type ArtifactOutput } from './parseArtifactOutput';
 import { readArtifact, readArtifactVersions } from './readArtifact';
 import { getArtifactCollection } from './records';
 
-const MAX_OUTPUT_TOKENS = 16_000;
 const MAX_TITLE_LENGTH = 80;
 const MAX_LANGUAGE_LENGTH = 30;
 
@@ -22,11 +22,12 @@ export const generateArtifactReply: ReplyGenerator = async (context) => {
   const { finishReason, text } = await services.modelProvider.streamText({
     capability: 'text',
     messages: buildArtifactMessages(modelMessages, kind, revisedArtifact),
-    maxOutputTokens: MAX_OUTPUT_TOKENS,
+    maxOutputTokens: MODEL_BUDGET.artifactOutputTokenCount,
     signal,
   });
-  if (finishReason === 'refused')
+  if (finishReason === 'refused') {
     return { status: 'failed', failure: 'refused', content: { text } };
+  }
   if (finishReason === 'aborted') return { status: 'failed', failure: 'stopped', content: {} };
 
   const output = parseArtifactOutput(kind, text);

@@ -7,6 +7,7 @@ import {
   type ProposalContext,
 } from './proposals';
 import type { ReplyContext, ReplyOutcome } from './replyGenerator';
+import { getTextOutcome } from './textOutcome';
 
 /** Generates a reply with no tool or with intense thinking. Either can carry a proposal. */
 export async function generateTextReply(
@@ -36,26 +37,19 @@ export async function generateTextReply(
   });
 
   const { finishReason } = result;
-  const text = result.text.trim() && result.text;
   const durationSec = differenceInSeconds(firstTextTime ?? services.clock.now(), startTime);
   const reasoning = isThinking
     ? { text: result.reasoning, durationSec: Math.max(1, durationSec) }
     : null;
-  if (finishReason === 'refused')
-    return { status: 'failed', failure: 'refused', content: { text } };
-  if (finishReason === 'aborted') {
-    return text
-      ? { status: 'done', content: { text, reasoning, truncation: 'stopped' } }
-      : { status: 'failed', failure: 'stopped', content: {} };
+  if (finishReason === 'refused' || finishReason === 'aborted') {
+    return getTextOutcome(result, { reasoning });
   }
 
   const proposal = buildProposal(result.functionCalls, proposalContext);
-  const truncation = finishReason === 'length' ? 'length' : null;
   if (proposal) {
-    const introduction = text || introduceProposal(proposal, intent);
-    return { status: 'done', content: { text: introduction, reasoning, truncation, proposal } };
+    const text = result.text.trim() ? result.text : introduceProposal(proposal, intent);
+    return getTextOutcome({ finishReason, text }, { reasoning, proposal });
   }
   if (requiresProposal) return { status: 'failed', failure: 'no_tasks_found', content: {} };
-  if (!text) return { status: 'failed', failure: 'interrupted', content: {} };
-  return { status: 'done', content: { text, reasoning, truncation } };
+  return getTextOutcome(result, { reasoning });
 }

@@ -20,6 +20,7 @@ export const MODEL_BUDGET = parseConfig(
     textOutputTokenCount: countSchema,
     /** Includes the reasoning tokens. */
     thinkingOutputTokenCount: countSchema,
+    artifactOutputTokenCount: countSchema,
   }),
   budgetFile,
 );

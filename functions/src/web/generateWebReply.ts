@@ -1,4 +1,5 @@
 import type { ReplyGenerator } from '../chat/replyGenerator';
+import { getTextOutcome } from '../chat/textOutcome';
 import { MODEL_BUDGET } from '../config/modelBudget';
 import { selectSources } from './selectSources';
 
@@ -13,19 +14,11 @@ export const generateWebReply: ReplyGenerator = async (context) => {
     onText,
   });
 
-  const { finishReason } = result;
-  const text = result.text.trim() && result.text;
-  if (finishReason === 'refused')
-    return { status: 'failed', failure: 'refused', content: { text } };
-  if (finishReason === 'aborted') {
-    return text
-      ? { status: 'done', content: { text, truncation: 'stopped' } }
-      : { status: 'failed', failure: 'stopped', content: {} };
-  }
-  if (!text) return { status: 'failed', failure: 'interrupted', content: {} };
   const sources = selectSources(result.sources);
-  if (sources.length === 0)
+  const outcome = getTextOutcome(result, { sources });
+  // Sources arrive with the last event, so a stopped reply has none.
+  if (outcome.status === 'done' && sources.length === 0 && result.finishReason !== 'aborted') {
     return { status: 'failed', failure: 'no_sources', content: { text: '' } };
-  const truncation = finishReason === 'length' ? 'length' : null;
-  return { status: 'done', content: { text, sources, truncation } };
+  }
+  return outcome;
 };

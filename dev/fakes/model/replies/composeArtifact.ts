@@ -6,7 +6,8 @@ import { extractTopic } from './phrases';
 /** Answers in the format that `buildArtifactMessages` asks for. */
 export function composeArtifact(kind: string, prompt: Prompt): string {
   const { userText, revisedArtifact } = prompt;
-  const title = revisedArtifact?.title ?? extractTopic(userText);
+  const templateName = /^Name: (.+)/m.exec(userText)?.[1];
+  const title = revisedArtifact?.title ?? templateName ?? extractTopic(userText);
   const note = revisedArtifact
     ? 'I’ve made that change and kept the rest as it was.'
     : 'Here’s a first version. Open it, then tell me what to change.';

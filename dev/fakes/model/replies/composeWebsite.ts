@@ -55,8 +55,8 @@ ${STYLE}
   </ol>
 </section>
 <section class="quote">
-  <blockquote>“Your best customer’s words go here.”</blockquote>
-  <p>Replace this with a real review</p>
+  <blockquote>“Do one thing, and do it properly.”</blockquote>
+  <p>What we promise, every day</p>
 </section>
 <section>
   <h2>Come and say hello</h2>

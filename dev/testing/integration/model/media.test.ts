@@ -57,6 +57,14 @@ describe('media requests', () => {
   });
 });
 
+describe('availability', () => {
+  it('is false for a capability without a model name', () => {
+    const { availability } = createModelProvider({ ...variables, MODEL_VIDEO_NAME: '' });
+
+    expect(availability).toMatchObject({ text: true, image: true, video: false });
+  });
+});
+
 describe('credentials', () => {
   it('sends MODEL_API_KEY to MODEL_BASE_URL', async () => {
     await provider.generateSpeech(prompt);

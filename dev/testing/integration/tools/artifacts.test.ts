@@ -1,4 +1,4 @@
-import { artifactEndpoints, type ArtifactKind, type Message } from '@keel/core';
+import { artifactEndpoints, chatEndpoints, type ArtifactKind, type Message } from '@keel/core';
 import { getArtifactCollection } from '@keel/functions/artifacts/records';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { MessageOptions } from '../../../functions/apiClient';
@@ -66,6 +66,17 @@ describe('artifact generation', () => {
       artifact: null,
     });
     expect(await user.listRefunds()).toEqual([3]);
+  });
+
+  it('refunds an artifact that is stopped', async () => {
+    await server.model.script('text', user.prompt, { text: 'Title: Plan\n---\n# Pl', hold: true });
+    const requestId = crypto.randomUUID();
+    const reply = createArtifact('document', { requestId });
+    await server.model.waitForRequest('text', user.prompt);
+
+    await user.client.call(chatEndpoints.stopReply, { messageId: requestId });
+
+    expect(await reply).toMatchObject({ failure: 'stopped', artifact: null, creditsCharged: 0 });
   });
 
   it('shows the text of a refusal', async () => {

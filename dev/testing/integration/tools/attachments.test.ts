@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { attachmentEndpoints } from '@keel/core';
 import { loadAttachmentParts } from '@keel/functions/attachments/loadAttachmentParts';
+import { getAttachmentCollection } from '@keel/functions/attachments/records';
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createImage } from '../../../fakes/model/media/createImage';
 import { testOwnership } from '../../ownership';
@@ -48,6 +50,17 @@ describe('uploadAttachment', () => {
     await server.runJobs();
 
     expect(await user.listFiles()).toHaveLength(1);
+  });
+
+  it('refuses an upload while 100 others are not part of a message', async () => {
+    const attachments = getAttachmentCollection(server.firestore, user.client.userId);
+    const record = (await attachments.doc((await user.upload('Notes')).id).get()).data()!;
+    const batch = server.firestore.batch();
+    for (const id of range(99).map(() => randomUUID()))
+      batch.set(attachments.doc(id), { ...record, id });
+    await batch.commit();
+
+    await expect(user.upload('Notes')).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
   it('responds storage_unavailable when the media store fails', async () => {

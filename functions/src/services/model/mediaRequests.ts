@@ -6,6 +6,9 @@ import { ModelError, type ModelProvider } from './modelProvider';
 type MediaCapability = 'image' | 'video' | 'speech' | 'sound_effect';
 type MediaMethods = Omit<ModelProvider, 'availability' | 'streamText' | 'generateJson'>;
 
+/** The app's poll and the maintenance job wait for this request. */
+const VIDEO_STATE_TIMEOUT_MS = 10_000;
+
 interface MediaOptions {
   connect(capability: MediaCapability): Promise<ModelConnection>;
   speechVoice: string;
@@ -21,15 +24,16 @@ export function createMediaMethods({
   async function sendRequest<Result>(
     capability: MediaCapability,
     send: (connection: ModelConnection, options: OpenAI.RequestOptions) => Promise<Result>,
+    requestTimeoutMs = timeoutMs,
   ): Promise<Result> {
     const connection = await connect(capability);
-    const signal = AbortSignal.timeout(timeoutMs);
+    const signal = AbortSignal.timeout(requestTimeoutMs);
     try {
       // A retried generation is billed to the operator twice.
       return await send(connection, { signal, maxRetries: 0 });
     } catch (error) {
       if (!signal.aborted) throw toModelError(error);
-      throw new ModelError('timeout', `The ${capability} request exceeded ${timeoutMs} ms`);
+      throw new ModelError('timeout', `The ${capability} request exceeded ${requestTimeoutMs} ms`);
     }
   }
 
@@ -61,11 +65,15 @@ export function createMediaMethods({
       }),
 
     getVideoState: (videoId) =>
-      sendRequest('video', async ({ client }, options) => {
-        const { status, error } = await client.videos.retrieve(videoId, options);
-        if (status === 'failed') return { status, error: classifyFailure(error ?? {}) };
-        return { status: status === 'completed' ? status : 'pending' };
-      }),
+      sendRequest(
+        'video',
+        async ({ client }, options) => {
+          const { status, error } = await client.videos.retrieve(videoId, options);
+          if (status === 'failed') return { status, error: classifyFailure(error ?? {}) };
+          return { status: status === 'completed' ? status : 'pending' };
+        },
+        Math.min(timeoutMs, VIDEO_STATE_TIMEOUT_MS),
+      ),
 
     downloadVideo: (videoId) =>
       sendRequest('video', async ({ client }, options) =>

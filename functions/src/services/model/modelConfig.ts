@@ -19,12 +19,6 @@ type Variables = Record<string, string | undefined>;
 
 const OPTIONAL_CAPABILITIES = modelCapabilitySchema.exclude(['text']).options;
 
-/** Variables that hold credentials. Only `MODEL_API_KEY` is required. */
-export const MODEL_SECRET_NAMES = [
-  'MODEL_API_KEY',
-  ...OPTIONAL_CAPABILITIES.map((capability) => `${getVariablePrefix(capability)}_API_KEY`),
-];
-
 const SOURCE_NAME = 'the environment';
 const requiredString = z.string({ error: 'missing' });
 const baseUrlSchema = requiredString
@@ -49,7 +43,8 @@ export function parseModelConfig(variables: Variables): ModelConfig {
   };
   const endpoints: ModelConfig['endpoints'] = { text };
   for (const capability of OPTIONAL_CAPABILITIES) {
-    endpoints[capability] = parseEndpoint(definedVariables, getVariablePrefix(capability), text);
+    const prefix = `MODEL_${capability.toUpperCase()}`;
+    endpoints[capability] = parseEndpoint(definedVariables, prefix, text);
   }
   return { endpoints, speechVoice: shared.MODEL_SPEECH_VOICE };
 }
@@ -67,8 +62,4 @@ function parseEndpoint(
   // MODEL_API_KEY is a credential for MODEL_BASE_URL and must not reach another server.
   const sharedKey = baseUrl === textEndpoint.baseUrl ? textEndpoint.apiKey : null;
   return { baseUrl, apiKey: variables[`${prefix}_API_KEY`] ?? sharedKey, modelName };
-}
-
-function getVariablePrefix(capability: ModelCapability): string {
-  return `MODEL_${capability.toUpperCase()}`;
 }

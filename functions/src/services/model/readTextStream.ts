@@ -35,13 +35,15 @@ export async function readTextStream(
       updates.push(update);
       if (update.reasoning) onReasoning?.(update.reasoning);
       if (update.text) onText?.(update.text);
-      if (update.finishReason) return mergeUpdates(updates, update.finishReason);
     }
   } catch (error) {
     streamError = toModelError(error);
   } finally {
     clearTimeout(stallTimer);
   }
+  // The stream is read to its end, past the finish reason, so that its connection can be reused.
+  const finishReason = updates.find((update) => update.finishReason)?.finishReason;
+  if (finishReason) return mergeUpdates(updates, finishReason);
   if (signal?.aborted) return mergeUpdates(updates, 'aborted');
   if (stallController.signal.aborted) {
     throw new ModelError('timeout', `Model stream sent nothing for ${stallTimeoutMs} ms`);
