@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +10,10 @@ import { LegalNotice } from './LegalNotice';
 import { SignInButtons } from './SignInButtons';
 
 const MAX_COLUMN_WIDTH = 480;
+
+/** Below this height the introduction shrinks, to leave room for the legal notice. */
+const COMPACT_WINDOW_HEIGHT = 720;
+const COMPACT_WORDMARK_SIZE = 48;
 
 const BENEFITS = [
   {
@@ -35,17 +39,23 @@ const BENEFITS = [
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
-          <Wordmark />
+          <Wordmark size={isCompact ? COMPACT_WORDMARK_SIZE : undefined} />
           <Text role="heading" variant="heading" weight="regular" color="textSecondary">
             The companion that holds you to your goals.
           </Text>
-          <View style={styles.benefits}>
-            {BENEFITS.map(({ icon, tone, ...text }) => (
-              <ListRow key={icon} {...text} leading={<IconTile icon={icon} tone={tone} />} />
+          <View style={!isCompact && styles.benefits}>
+            {BENEFITS.map(({ icon, tone, title, subtitle }) => (
+              <ListRow
+                key={icon}
+                title={title}
+                subtitle={isCompact ? undefined : subtitle}
+                leading={<IconTile icon={icon} tone={tone} />}
+              />
             ))}
           </View>
         </View>
