@@ -1,5 +1,6 @@
 import { accountEndpoints, authEndpoints } from '@keel/core';
 import { describe, expect, it } from 'vitest';
+import { FAKE_CODE_VERIFIER } from '../../../fakes/oauth/fakeOAuthClient';
 import { startTestServer } from '../../testServer';
 import { createEmail, requestCode, verifyCode } from './codeFixtures';
 
@@ -42,6 +43,28 @@ describe('rate limits', () => {
     for (let index = 0; index < 30; index++) await sendRequest();
 
     await expect(sendRequest()).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it('refuses the 101st code attempt from one IP in an hour', async () => {
+    const guest = server.createGuestClient();
+    const input = { email: createEmail(), code: '123456' };
+    for (let index = 0; index < 100; index++)
+      await guest.send(authEndpoints.verifySignInCode, input);
+
+    await expect(guest.call(authEndpoints.verifySignInCode, input)).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
+  });
+
+  it('refuses the 61st OAuth exchange from one IP in an hour', async () => {
+    const guest = server.createGuestClient();
+    const input = { code: 'code', codeVerifier: FAKE_CODE_VERIFIER };
+    for (let index = 0; index < 60; index++)
+      await guest.call(authEndpoints.exchangeGoogleCode, input);
+
+    await expect(guest.call(authEndpoints.exchangeGoogleCode, input)).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
   });
 
   it('refuses the 21st new account from one IP in a day', async () => {
