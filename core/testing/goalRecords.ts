@@ -47,19 +47,16 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
   };
 }
 
-export function buildMutation<Input extends Edit>(
-  edit: Input,
-  editedAt = new Date().toISOString(),
-): Mutation & Input {
+export function buildMutation(edit: Edit, editedAt = new Date().toISOString()): Mutation {
   return { ...edit, id: randomUUID(), editedAt };
 }
 
-export function buildGoalCreation(goal: Goal) {
+export function buildGoalCreation(goal: Goal): Mutation {
   const fields = omit(goal, ['id', 'lastProgressAt']);
   return buildMutation({ type: 'create_goal', recordId: goal.id, fields }, goal.createdAt);
 }
 
-export function buildTaskCreation(task: Task) {
+export function buildTaskCreation(task: Task): Mutation {
   const fields = omit(task, ['id', 'done']);
   return buildMutation({ type: 'create_task', recordId: task.id, fields }, task.createdAt);
 }

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { buildGoal, setGoalRecords } from '../../testing/goals';
 import { AppProviders } from '../AppProviders';
 import { getServices } from '../services/services';
 import { useSessionStore } from '../stores/sessionStore';
@@ -38,5 +39,18 @@ describe('RootNavigator', () => {
     act(() => subscribeToTaps.mock.lastCall?.[0]('keel://today'));
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  it('opens the goal of the notification that launched the app', async () => {
+    const goal = buildGoal({ title: 'Pass Spanish B1' });
+    setGoalRecords({ goals: [goal] });
+    jest.mocked(getServices().notifications.subscribeToTaps).mockImplementationOnce((onTap) => {
+      onTap(`keel://goals/${goal.id}`);
+      return jest.fn();
+    });
+
+    renderNavigator({ status: 'signedIn' });
+
+    expect(await screen.findByRole('heading', { name: 'Pass Spanish B1' })).toBeOnTheScreen();
   });
 });
