@@ -1,4 +1,5 @@
 import {
+  ApiError,
   compareByPosition,
   getLastProgressAt,
   isGoalEdit,
@@ -10,6 +11,7 @@ import {
 } from '@keel/core';
 import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { getUserReference } from '../database/collections';
 import { stampCommitTime } from '../database/readChanges';
 import { MutationBatch, type BatchRecords, type UnvalidatedMutation } from './MutationBatch';
 import {
@@ -46,7 +48,10 @@ export async function applyMutations(
   if (mutations.length === 0) return { goals: [], tasks: [], rejections: [] };
   return firestore.runTransaction(async (transaction) => {
     const context = { firestore, userId, transaction };
-    const stored = await readNamedRecords(context, mutations);
+    const [stored] = await Promise.all([
+      readNamedRecords(context, mutations),
+      assertUserExists(context),
+    ]);
     const batch = new MutationBatch(stored, now);
     for (const mutation of mutations) batch.apply(mutation);
     const tasks = [...batch.tasks.values()];
@@ -66,6 +71,16 @@ export async function applyMutations(
     transaction.set(getUsageReference(firestore, userId), batch.usage);
     return { goals, tasks, rejections: batch.rejections };
   });
+}
+
+/** Keeps a request that was authenticated just before account deletion from recreating records. */
+async function assertUserExists({
+  firestore,
+  userId,
+  transaction,
+}: TransactionContext): Promise<void> {
+  const user = (await transaction.get(getUserReference(firestore, userId))).data();
+  if (!user || user.deletedAt) throw new ApiError('account_deleted', `User ${userId} is deleted`);
 }
 
 function getNamedIds(candidate: UnvalidatedMutation): { goalId?: string | null; taskId?: string } {

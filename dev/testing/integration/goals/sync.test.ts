@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { goalEndpoints } from '@keel/core';
+import { getUserReference } from '@keel/functions/database/collections';
 import { getUsageReference } from '@keel/functions/goals/records';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
@@ -250,6 +251,15 @@ describe('ownership', () => {
       rejections: [{ code: 'not_found' }, { code: 'not_found' }],
     });
     expect(await syncGoals(owner)).toMatchObject({ goals: [goal], tasks: [task] });
+  });
+
+  it('writes nothing for an account that is deleted after authentication', async () => {
+    const { userId } = await server.createSignedInClient();
+    await getUserReference(server.firestore, userId).update({ deletedAt: CREATED_AT });
+
+    const write = seedGoals(server.firestore, userId, { tasks: [buildTask()] });
+
+    await expect(write).rejects.toMatchObject({ code: 'account_deleted' });
   });
 
   it('refuses a guest', async () => {
