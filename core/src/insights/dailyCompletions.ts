@@ -3,7 +3,7 @@ import { addCalendarDays, toInstant, type Task } from '../goals';
 
 export const DAYS_PER_WEEK = 7;
 
-export interface DailyCompletionCount {
+interface DailyCompletionCount {
   date: string;
   completedCount: number;
 }

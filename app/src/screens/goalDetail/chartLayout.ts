@@ -28,7 +28,7 @@ interface AxisLabel {
   align: 'left' | 'center' | 'right';
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   origin: Point;
   progressPath: string;
   lastPoint: Point;

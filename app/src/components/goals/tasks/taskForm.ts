@@ -12,7 +12,6 @@ const taskFormSchema = taskSchema
   });
 
 export type TaskFormValues = z.output<typeof taskFormSchema>;
-export type TaskForm = UseFormReturn<TaskFormValues>;
 
 export function getTaskFormValues(task: Partial<Task>): TaskFormValues {
   return {
@@ -25,6 +24,6 @@ export function getTaskFormValues(task: Partial<Task>): TaskFormValues {
   };
 }
 
-export function useTaskForm(defaultValues: TaskFormValues): TaskForm {
+export function useTaskForm(defaultValues: TaskFormValues): UseFormReturn<TaskFormValues> {
   return useForm({ resolver: zodResolver(taskFormSchema), defaultValues });
 }
