@@ -11,7 +11,11 @@ export function resetServices(): void {
     apiUrl: 'https://api.example.com',
     auth,
     notifications: createMockNotifications(),
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
+    },
   } as unknown as AppServices);
 }
 

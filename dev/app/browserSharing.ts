@@ -15,4 +15,6 @@ export const browserSharing: Sharing = {
     link.download = fileName;
     link.click();
   },
+
+  deleteSharedFiles() {},
 };

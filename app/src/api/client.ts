@@ -1,5 +1,5 @@
 import { ApiError, buildHttpRequest, errorResponseSchema, type Endpoint } from '@keel/core';
-import axios from 'axios';
+import axios, { type AxiosProgressEvent } from 'axios';
 import type { z } from 'zod';
 import { getServices } from '../services/services';
 
@@ -8,13 +8,14 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  onUploadProgress?: (event: AxiosProgressEvent) => void;
 }
 
 /** Calls `endpoint` as the signed-in user, or as a guest. Rejects with an `ApiError`. */
 export async function callApi<Request extends z.ZodType, Response extends z.ZodType>(
   endpoint: Endpoint<Request, Response>,
   input: z.input<Request>,
-  { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {},
+  { signal, timeoutMs = DEFAULT_TIMEOUT_MS, onUploadProgress }: CallOptions = {},
 ): Promise<z.output<Response>> {
   const response = await axios
     .request<unknown>({
@@ -23,6 +24,7 @@ export async function callApi<Request extends z.ZodType, Response extends z.ZodT
       headers: await getAuthorizationHeaders(),
       timeout: timeoutMs,
       signal,
+      onUploadProgress,
       validateStatus: null,
     })
     .catch(throwNetworkError);

@@ -7,7 +7,7 @@ import type { Sharing } from './sharing';
  * Removes the copies made for the share sheet. They cannot be deleted when the sheet closes: on
  * Android the receiving app reads the file afterwards.
  */
-export function deleteSharedFiles(): void {
+function deleteSharedFiles(): void {
   const directory = getShareDirectory();
   if (directory.exists) directory.delete();
 }
@@ -30,4 +30,6 @@ export const phoneSharing: Sharing = {
     else file.write(source.text);
     await shareAsync(file.uri, { mimeType });
   },
+
+  deleteSharedFiles,
 };

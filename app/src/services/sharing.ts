@@ -9,4 +9,6 @@ export interface SharedFile {
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` has left on the device. */
+  deleteSharedFiles(): void;
 }

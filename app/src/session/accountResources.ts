@@ -1,5 +1,6 @@
 import { queryCacheResource } from '../api/queryCache';
 import { reminderResource } from '../reminders/reminderResource';
+import { fileCacheResource } from '../storage/fileCacheResource';
 import { chatResource } from '../stores/chat/chatResource';
 import { goalResource } from '../stores/goals/goalResource';
 import type { AccountResource } from './accountResource';
@@ -12,4 +13,5 @@ export const ACCOUNT_RESOURCES: AccountResource[] = [
   goalResource,
   chatResource,
   reminderResource,
+  fileCacheResource,
 ];

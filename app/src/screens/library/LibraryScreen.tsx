@@ -4,6 +4,7 @@ import { TodoList } from '../../components/goals/TodoList';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Tabs } from '../../components/Tabs';
+import { MediaGrid } from '../../components/tools/media/MediaGrid';
 import { layout } from '../../theme';
 import { ConversationList } from '../chats/ConversationList';
 import { PromptList } from './PromptList';
@@ -41,8 +42,7 @@ function TabContent({ tab }: { tab: LibraryTab }): ReactElement {
     case 'prompts':
       return <PromptList />;
     default:
-      // SCAFFOLD: <MediaGrid kind={tab} />
-      return <View />;
+      return <MediaGrid kind={tab} />;
   }
 }
 

@@ -1,9 +1,13 @@
-import { calculatePrice, messageTextSchema, type ToolRequest } from '@keel/core';
+import { calculatePrice, getToolInputError, messageTextSchema, type ToolRequest } from '@keel/core';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAppConfig } from '../../../api/account';
 import { formatCredits } from '../../../components/formatCredits';
 import { Text } from '../../../components/Text';
+import { AttachmentTray } from '../../../components/tools/attachments/AttachmentTray';
+import { useAttachments } from '../../../components/tools/attachments/useAttachments';
+import { ToolChip } from '../../../components/tools/picker/ToolChip';
+import { getToolPlaceholder } from '../../../components/tools/toolLabels';
 import {
   confirmSentDraft,
   markDraftSent,
@@ -15,6 +19,7 @@ import { useActiveReply } from '../../../stores/chat/replyStore';
 import { createThemedStyles, noOutline, typography, useTheme } from '../../../theme';
 import type { Chat } from '../useChat';
 import { ComposerFrame } from './ComposerFrame';
+import { ComposerMenus } from './ComposerMenus';
 import { RequestErrorNotice } from './RequestErrorNotice';
 import { SendButton } from './SendButton';
 
@@ -39,18 +44,31 @@ export function Composer({
   const isReplying = useActiveReply(conversationId, () => true) ?? false;
   const [toolRequest, setToolRequest] = useState(initialToolRequest);
   const [isFocused, setIsFocused] = useState(false);
+  const attachmentDraft = useAttachments();
+  const { attachments, uploads } = attachmentDraft;
+  const isSendingAttachments = useActiveReply(
+    conversationId,
+    (reply) => !!reply.pendingRequest?.attachments.length,
+  );
 
-  const limitMessage = messageTextSchema.safeParse(text).error?.issues[0]?.message;
-  const canSend = chat.canRequest && !limitMessage && text.trim() !== '';
+  const limitMessage =
+    messageTextSchema.safeParse(text).error?.issues[0]?.message ??
+    getToolInputError(toolRequest, text, uploads.length);
+  const hasContent = text.trim() !== '' || attachments.length > 0;
+  const canSend = chat.canRequest && !limitMessage && hasContent && attachmentDraft.isReady;
+  const defaultPlaceholder = chat.isPrivate ? 'Message Keel privately' : 'Message Keel';
 
   function send(): void {
+    const attachmentIds = attachments.map(({ id }) => id);
     markDraftSent(conversationId);
     chat.request(
-      { type: 'send', text: text.trim(), toolRequest, attachmentIds: [] },
+      { type: 'send', text: text.trim(), toolRequest, attachmentIds },
       {
+        attachments,
         onAccepted() {
           confirmSentDraft(conversationId);
           setToolRequest(NO_TOOL);
+          attachmentDraft.remove(attachmentIds);
         },
         onRejected: () => restoreSentDraft(conversationId),
       },
@@ -63,11 +81,13 @@ export function Composer({
         <RequestErrorNotice error={chat.requestError} onDismiss={chat.clearRequestError} />
       )}
       <ComposerFrame isFocused={isFocused} isReplying={isReplying} isPrivate={chat.isPrivate}>
+        {!isSendingAttachments && <AttachmentTray draft={attachmentDraft} />}
+        <ToolChip toolRequest={toolRequest} onRemove={() => setToolRequest(NO_TOOL)} />
         <TextInput
           ref={inputRef}
           multiline
           aria-label="Message"
-          placeholder={chat.isPrivate ? 'Message Keel privately' : 'Message Keel'}
+          placeholder={getToolPlaceholder(toolRequest) ?? defaultPlaceholder}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance={scheme}
@@ -83,6 +103,11 @@ export function Composer({
           </Text>
         )}
         <View style={styles.toolbar}>
+          <ComposerMenus
+            attachmentDraft={attachmentDraft}
+            toolRequest={toolRequest}
+            onToolRequestChange={setToolRequest}
+          />
           <Text
             variant="caption"
             color="textMuted"

@@ -8,6 +8,8 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Markdown } from '../../../components/markdown/Markdown';
 import { Text } from '../../../components/Text';
+import { ReasoningPanel } from '../../../components/tools/ReasoningPanel';
+import { ToolOutput } from '../../../components/tools/ToolOutput';
 import { usePersona } from '../../../hooks/usePersona';
 import { useActiveReply } from '../../../stores/chat/replyStore';
 import { layout } from '../../../theme';
@@ -60,6 +62,7 @@ export function Reply({ message, canRequest, onRequest, onOpenSheet }: ReplyProp
         )}
       </View>
       <View style={styles.content}>
+        {message.tool === 'thinking' && <ReasoningPanel message={message} />}
         {/* Not a control itself, so that a screen reader reaches the links and buttons inside. */}
         <Pressable
           accessible={false}
@@ -70,6 +73,7 @@ export function Reply({ message, canRequest, onRequest, onOpenSheet }: ReplyProp
         </Pressable>
         {status === 'streaming' && <ReplyProgress message={message} />}
         {truncation && <Note icon="cut-outline" text={TRUNCATION_NOTES[truncation]} />}
+        <ToolOutput message={message} />
         <ProposalCard message={message} />
         <AccountabilityCard
           message={message}

@@ -2,6 +2,7 @@ import type { Message } from '@keel/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { MessageAttachments } from '../../../components/tools/attachments/MessageAttachments';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radii } from '../../../theme';
 import type { OpenMessageSheet } from '../actions/MessageSheets';
@@ -23,6 +24,7 @@ export function UserMessage({ message, onOpenSheet }: UserMessageProps): ReactEl
     text.length > MAX_FULL_LENGTH || text.split('\n').length > MAX_FULL_LINE_COUNT;
   return (
     <View style={styles.message}>
+      <MessageAttachments message={message} />
       {text !== '' && (
         <Touchable
           onPress={isCollapsed ? () => onOpenSheet('select', message) : undefined}
