@@ -1,4 +1,5 @@
 import {
+  deriveUserMessageId,
   HTTP_STATUS_BY_ERROR_CODE,
   replyRequestSchema,
   type Conversation,
@@ -48,7 +49,7 @@ export class ReplyStream {
         ? null
         : buildMessage({
             ...fields,
-            ...(action.type === 'edit' && { id: action.messageId }),
+            id: action.type === 'edit' ? action.messageId : deriveUserMessageId(request.requestId),
             role: 'user',
             text: 'text' in action ? action.text : action.type,
             createdAt: createInstant(),

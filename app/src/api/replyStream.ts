@@ -12,6 +12,7 @@ import { getAuthorizationHeaders, parseErrorResponse, throwNetworkError } from '
 /** Covers a cold start of the function and the upload of a long message. */
 const RESPONSE_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 3 * REPLY_HEARTBEAT_INTERVAL_MS;
+const DEADLINE_CHECK_INTERVAL_MS = 1_000;
 
 interface StreamOptions {
   signal: AbortSignal;
@@ -28,7 +29,11 @@ export async function streamReply(
 ): Promise<void> {
   const connection = new AbortController();
   const abort = (): void => connection.abort();
-  let timer = setTimeout(abort, RESPONSE_TIMEOUT_MS);
+  // A deadline is cheaper than a new timer for each of up to 100 chunks a second.
+  let deadline = Date.now() + RESPONSE_TIMEOUT_MS;
+  const timer = setInterval(() => {
+    if (Date.now() >= deadline) abort();
+  }, DEADLINE_CHECK_INTERVAL_MS);
   signal.addEventListener('abort', abort);
 
   let isFinished = false;
@@ -44,14 +49,13 @@ export async function streamReply(
     const reader = await openStream(request, connection.signal);
     const decoder = new TextDecoder();
     while (!isFinished) {
-      clearTimeout(timer);
-      timer = setTimeout(abort, IDLE_TIMEOUT_MS);
+      deadline = Date.now() + IDLE_TIMEOUT_MS;
       const { done, value } = await reader.read().catch(throwNetworkError);
       if (done) throwNetworkError('Reply stream ended without a finished event');
       parser.feed(decoder.decode(value, { stream: true }));
     }
   } finally {
-    clearTimeout(timer);
+    clearInterval(timer);
     signal.removeEventListener('abort', abort);
     if (!isFinished) abort();
   }

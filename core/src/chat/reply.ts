@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema } from '../primitives';
+import { deriveId, idSchema } from '../primitives';
 import { toolRequestSchema } from '../tools/toolRequest';
 import { personaKeySchema } from './persona';
 import { conversationSchema, messageSchema } from './records';
@@ -51,6 +51,11 @@ export const replyRequestSchema = z.strictObject({
   action: replyActionSchema,
 });
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
+
+/** Returns the id of the user message that the request `requestId` creates. */
+export function deriveUserMessageId(requestId: string): string {
+  return deriveId('user_message', requestId);
+}
 
 /** A reply with the records that change together with it. */
 export const replyStateSchema = z.object({

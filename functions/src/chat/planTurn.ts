@@ -2,7 +2,7 @@ import {
   ApiError,
   attachmentSchema,
   calculatePrice,
-  deriveId,
+  deriveUserMessageId,
   type Attachment,
   type Goal,
   type ReplyAction,
@@ -201,7 +201,7 @@ function createPromptPlan(
   const { text, toolRequest = { tool: 'none' } } = fields;
   return {
     type: 'prompt',
-    userMessageId: deriveId('user_message', requestId),
+    userMessageId: deriveUserMessageId(requestId),
     isEdit: false,
     attachments: [],
     uploads: [],

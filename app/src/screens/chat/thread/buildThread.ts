@@ -1,4 +1,4 @@
-import type { Message, ReplyRequest } from '@keel/core';
+import { deriveUserMessageId, type Message, type ReplyRequest } from '@keel/core';
 import type { PendingRequest } from '../../../stores/chat/replyStore';
 
 function createPlaceholder(request: ReplyRequest, fields: Partial<Message>): Message {
@@ -40,7 +40,7 @@ function addPlaceholders(messages: Message[], { request, attachments }: PendingR
   const reply = createPlaceholder(request, {});
   if (action.type !== 'send') return [...messages, reply];
   const userMessage = createPlaceholder(request, {
-    id: `${requestId}/user`,
+    id: deriveUserMessageId(requestId),
     role: 'user',
     status: 'pending',
     text: action.text,

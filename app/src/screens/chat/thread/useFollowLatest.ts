@@ -1,5 +1,6 @@
+import type { FlashListProps } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** Distance from the end, in points, within which the list counts as being at the bottom. */
 const BOTTOM_THRESHOLD = 24;
@@ -10,8 +11,13 @@ interface FollowLatest {
   isFollowing: boolean;
   follow(): void;
   scrollProps: Pick<
-    ScrollViewProps,
-    'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag' | 'onContentSizeChange' | 'onLayout'
+    FlashListProps<unknown>,
+    | 'onCommitLayoutEffect'
+    | 'onScroll'
+    | 'onScrollBeginDrag'
+    | 'onScrollEndDrag'
+    | 'onContentSizeChange'
+    | 'onLayout'
   >;
 }
 
@@ -58,6 +64,8 @@ export function useFollowLatest(scrollToEnd: () => void): FollowLatest {
       },
       onContentSizeChange: keepAtEnd,
       onLayout: keepAtEnd,
+      // Measuring new rows can shrink the content and restore its height within one frame.
+      onCommitLayoutEffect: keepAtEnd,
     },
   };
 }
