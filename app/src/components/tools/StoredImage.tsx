@@ -72,7 +72,7 @@ function ImageLoader({
           accessibilityLabel={label}
           // The key outlasts the link, which differs on each renewal.
           source={{ uri, cacheKey: file.id }}
-          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          cachePolicy={isPrivate || uri.startsWith('file:') ? 'memory' : 'memory-disk'}
           contentFit={contentFit}
           // A zoomed image needs its full resolution.
           allowDownscaling={contentFit !== 'contain'}
