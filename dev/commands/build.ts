@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { execa } from 'execa';
+import { $ } from 'execa';
 import { runCommand } from '../stack/cleanup';
 import { ROOT_DIRECTORY } from '../stack/paths';
 import { EXPO_VARIABLES } from '../stack/preview';
@@ -25,7 +25,7 @@ async function checkBundleSources(bundlePath: string, sourceRoot: string): Promi
 }
 
 runCommand(async () => {
-  const run = execa({ stdio: 'inherit', preferLocal: true, env: EXPO_VARIABLES });
+  const run = $({ stdio: 'inherit', preferLocal: true, env: EXPO_VARIABLES });
 
   await run({ cwd: ROOT_DIRECTORY })`npm run build --workspace functions`;
   const functionsDirectory = path.join(ROOT_DIRECTORY, 'functions/dist');

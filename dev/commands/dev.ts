@@ -7,10 +7,13 @@ import { pickBy } from 'es-toolkit';
 import { execa } from 'execa';
 import { getAddresses, LOOPBACK_HOST } from '../addresses';
 import { SEED_EMAIL, seedAccount } from '../seed/seedAccount';
-import { startBackend } from '../stack/backend';
+import { startBackend, warmUpApi } from '../stack/backend';
 import { addCleanup, runCommand } from '../stack/cleanup';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
 import { EXPO_VARIABLES } from '../stack/preview';
+
+/** The app sends about this many requests at its start. */
+const API_PROCESS_COUNT = 4;
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -45,7 +48,10 @@ runCommand(async () => {
     isInteractive: true,
     onMail: printMail,
   });
-  await seedAccount(SEED_EMAIL, Intl.DateTimeFormat().resolvedOptions().timeZone);
+  await Promise.all([
+    seedAccount(SEED_EMAIL, Intl.DateTimeFormat().resolvedOptions().timeZone),
+    warmUpApi(getAddresses(LOOPBACK_HOST, 0).apiUrl, API_PROCESS_COUNT),
+  ]);
 
   console.log(`
 Keel is running.

@@ -1,11 +1,14 @@
 import path from 'node:path';
+import { accountEndpoints } from '@keel/core';
 import { runMaintenance } from '@keel/functions/jobs/runMaintenance';
 import { getBundleOptions, writeBundleManifest } from '@keel/functions/scripts/bundleOptions';
 import type { Mail } from '@keel/functions/services/mailer';
 import type { Services } from '@keel/functions/services/services';
+import { range } from 'es-toolkit';
 import { context } from 'esbuild';
 import { getAddresses, LOOPBACK_HOST } from '../addresses';
 import { startFakes } from '../fakes/startFakes';
+import { ApiClient } from '../functions/apiClient';
 import { createStackServices, type StackSettings } from '../functions/stackServices';
 import { addCleanup } from './cleanup';
 import { startEmulators } from './emulators';
@@ -49,6 +52,12 @@ export async function startBackend(options: BackendOptions): Promise<Services> {
   const timer = setInterval(() => void runMaintenance(services), MAINTENANCE_INTERVAL_MS);
   addCleanup(() => clearInterval(timer));
   return services;
+}
+
+/** The emulator starts a process for each concurrent request, which takes seconds. */
+export async function warmUpApi(apiUrl: string, processCount: number): Promise<void> {
+  const client = new ApiClient(apiUrl);
+  await Promise.all(range(processCount).map(() => client.call(accountEndpoints.getAppConfig, {})));
 }
 
 async function bundleFunctions(outputDirectory: string, shouldWatch: boolean): Promise<void> {

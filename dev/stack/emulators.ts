@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
 import { LOOPBACK_HOST, PROJECT_ID, type Addresses } from '../addresses';
@@ -53,9 +54,10 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   });
 
   await new Promise<void>((resolve) => {
-    createInterface(emulators.all).on('line', (coloredLine) => {
+    createInterface(emulators.all as Readable).on('line', (coloredLine) => {
       const line = stripVTControlCharacters(coloredLine);
-      if (FUNCTION_LOG_PATTERN.test(line) || /^(Error|⬢)/.test(line)) console.error(line);
+      if (FUNCTION_LOG_PATTERN.test(line) || /^(Error|⬢ +functions)/.test(line))
+        console.error(line);
       if (line.includes('All emulators ready')) resolve();
     });
   });

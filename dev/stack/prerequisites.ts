@@ -3,7 +3,13 @@ import { createServer } from 'node:net';
 import { execa } from 'execa';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** By preference: the headless shell opens a page with much less CPU time. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export async function checkPrerequisites(): Promise<void> {
   if (!which.sync('firebase', { nothrow: true })) {

@@ -6,7 +6,7 @@ import { addCleanup } from './cleanup';
 import { DEV_DIRECTORY, getStackDirectory } from './paths';
 
 /** Without these the Expo CLI contacts Expo's servers and may ask for an account. */
-export const EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_VARIABLES = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Exports the minified browser preview of the dev entry, and returns its directory. */
 export async function exportPreview(stackName: string): Promise<string> {
