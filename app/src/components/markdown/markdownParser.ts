@@ -1,19 +1,13 @@
-import {
-  createMarkdownIt,
-  tokensToAST,
-  type ASTNode,
-  type MarkdownParser,
-} from '@ronradtke/react-native-markdown-display';
-import type { MarkdownIt } from 'markdown-it';
+import { tokensToAST, type ASTNode } from '@ronradtke/react-native-markdown-display';
+import MarkdownIt from 'markdown-it';
 import cjkFriendlyPlugin from 'markdown-it-cjk-friendly';
 import { isHttpUrl } from '../openLink';
 
 /** Deeper markup is shown as text: it has no room on a phone, and would overflow the call stack. */
 const MAX_NESTING_LEVEL = 12;
 
-const markdownIt = (createMarkdownIt({ typographer: false }) as MarkdownIt)
+const markdownIt = new MarkdownIt({ linkify: true })
   .use(cjkFriendlyPlugin)
-  .set({ linkify: true })
   // A link definition applies to the whole text, so it would change blocks that are already final.
   .disable('reference');
 
@@ -49,5 +43,5 @@ export function parseBlockTokens(source: string): Token[] {
 }
 
 export function parseNodes(source: string): ASTNode[] {
-  return tokensToAST((markdownIt as MarkdownParser).parse(source, {}));
+  return tokensToAST(markdownIt.parse(source, {}));
 }
