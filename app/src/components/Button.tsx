@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { radii, useTheme, type ColorName } from '../theme';
+import { opacities, radii, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   small: { paddingHorizontal: 16 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   hidden: { opacity: 0 },
 });

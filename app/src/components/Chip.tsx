@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii } from '../theme';
+import { createThemedStyles, opacities, radii } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -48,6 +48,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.inverseBackground, backgroundColor: colors.inverseBackground },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { getErrorMessage } from '../api/errorMessages';
 import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -14,7 +16,7 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  error?: string;
+  error?: Error | null;
 }
 
 export function ConfirmSheet({
@@ -32,11 +34,7 @@ export function ConfirmSheet({
       {...props}
       footer={
         <>
-          {!!error && (
-            <Text role="alert" variant="small" color="danger">
-              {error}
-            </Text>
-          )}
+          <ErrorText message={error && getErrorMessage(error)} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}

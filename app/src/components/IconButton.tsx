@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme';
+import { opacities } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -32,5 +33,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
 });

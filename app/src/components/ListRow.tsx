@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, layout, type ColorName } from '../theme';
+import { createThemedStyles, layout, opacities, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 8,
   },
   divider: { borderBottomWidth: 1, borderColor: colors.border },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: opacities.disabled },
   text: { flex: 1 },
   value: { maxWidth: '45%' },
 }));

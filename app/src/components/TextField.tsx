@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, noOutline, radii, typography, useTheme } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 /** Fraction of `characterLimit` from which the counter is shown. */
@@ -67,11 +68,7 @@ export function TextField({
           style,
         ]}
       />
-      {!!error && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} />
       {!error && !!hint && (
         <Text variant="small" color="textMuted">
           {hint}

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { layout } from '../theme';
+import { layout, opacities } from '../theme';
 import { playImpactHaptic } from './haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
@@ -55,5 +55,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: layout.touchTarget, minWidth: layout.touchTarget },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: opacities.pressed },
 });

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
@@ -30,15 +30,10 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   }
 
   const discardSheet = (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title="Discard your changes?"
-      message="What you’ve entered here hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={discardChanges}
+      onDiscard={discardChanges}
     />
   );
   return { discardSheet, allowLeaving };

@@ -1,3 +1,4 @@
+import { proposalStatusResource } from '../api/proposals';
 import { queryCacheResource } from '../api/queryCache';
 import { reminderResource } from '../reminders/reminderResource';
 import { fileCacheResource } from '../storage/fileCacheResource';
@@ -12,6 +13,7 @@ export const ACCOUNT_RESOURCES: AccountResource[] = [
   timeZoneResource,
   goalResource,
   chatResource,
+  proposalStatusResource,
   reminderResource,
   fileCacheResource,
 ];

@@ -38,6 +38,8 @@ export const layout = {
 
 export const radii = { tile: 12, card: 16, bubble: 20, bubbleTail: 6, control: 24, pill: 999 };
 
+export const opacities = { pressed: 0.6, disabled: 0.45 };
+
 export const durations = { fast: 150, normal: 250 };
 
 /** Removes the default focus outline of a `TextInput` whose container draws the focus state. */

@@ -4,6 +4,7 @@ import { formatShortDate } from '../../formatting/dates';
 import { getServices } from '../../services/services';
 import { useToday } from '../../stores/goals/clock';
 import { Chip } from '../Chip';
+import { ErrorText } from '../ErrorText';
 import { Text } from '../Text';
 import type { DateShortcut } from './dateShortcuts';
 
@@ -74,11 +75,7 @@ export function DateField({
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-      {!!error && (
-        <Text role="alert" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} />
     </View>
   );
 }

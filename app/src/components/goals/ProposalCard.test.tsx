@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatEndpoints, type Proposal, type ProposalRow, type Task } from '@keel/core';
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { stubEndpoint } from '../../../testing/api';
 import { buildTask, setGoalRecords } from '../../../testing/goals';
 import {
@@ -13,6 +13,10 @@ import {
 } from '../../../testing/goalScreens';
 import { buildMessage } from '../../../testing/records';
 import { renderElement } from '../../../testing/render';
+import { proposalStatusResource } from '../../api/proposals';
+import { queryClient } from '../../api/queryClient';
+import { setReplica } from '../../stores/goals/goalStore';
+import { GoalReplica } from '../../stores/goals/replica/GoalReplica';
 import { ProposalCard } from './ProposalCard';
 
 setUpGoalScreenTests();
@@ -122,6 +126,28 @@ it('accepts offline and sends the status on reconnect', async () => {
   await finishTransitions();
 
   expect(getSentStatuses()).toEqual(['accepted']);
+});
+
+it('sends a status that was set offline after a restart', async () => {
+  const { getSentStatuses } = await renderCard(plan);
+  onlineManager.setOnline(false);
+  await pressControl('button', 'Add goal and 2 tasks');
+  queryClient.getMutationCache().clear();
+  onlineManager.setOnline(true);
+
+  await act(proposalStatusResource.stop);
+  await act(proposalStatusResource.start);
+  await finishTransitions();
+
+  expect(getSentStatuses()).toEqual(['accepted']);
+});
+
+it('does not call a task deleted before the first sync', async () => {
+  await renderCard(buildCompletionProposal(buildTask()));
+
+  await act(() => setReplica(new GoalReplica()));
+
+  expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
 });
 
 it('completes an existing task', async () => {

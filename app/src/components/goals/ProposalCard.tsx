@@ -1,7 +1,7 @@
 import type { Message, Proposal } from '@keel/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSetProposalStatus } from '../../api/proposals';
+import { setProposalStatus, useProposalStatus } from '../../api/proposals';
 import type { ProposalChanges } from '../../stores/goals/edits/proposalEdits';
 import {
   applyProposal,
@@ -36,19 +36,19 @@ function ProposalContent({
   proposal: Proposal;
 }): ReactElement {
   const changes = useProposalDraftStore((drafts) => drafts[message.id]?.editedChanges) ?? proposal;
-  const { mutate: setStatus } = useSetProposalStatus(message, proposal);
-  // The phone's own record counts too, because the server may not have received the status yet.
+  const status = useProposalStatus(message.id, proposal);
+  // The phone's own record counts too, because a refetch can overtake the status request.
   const canUndo = useCanUndoProposal(message.id);
-  const isAccepted = canUndo || proposal.status === 'accepted';
+  const isAccepted = canUndo || status === 'accepted';
 
   function acceptChanges(selectedChanges: ProposalChanges): void {
     if (!applyProposal(message.id, selectedChanges)) return;
     playSuccessHaptic();
-    setStatus('accepted');
+    setProposalStatus(message, proposal, 'accepted');
   }
 
   function undoChanges(): void {
-    if (undoProposal(message.id)) setStatus('pending');
+    if (undoProposal(message.id)) setProposalStatus(message, proposal, 'pending');
   }
 
   return (

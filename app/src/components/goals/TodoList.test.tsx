@@ -84,7 +84,7 @@ describe('add sheet', () => {
 
     await pressControl('button', 'Close');
 
-    expect(screen.getByText('Discard this task?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('requests the notification permission for a dated task', async () => {

@@ -75,5 +75,5 @@ it('says that a deleted artifact is unavailable', async () => {
 
   await renderScreen('ArtifactViewer', ArtifactViewerScreen, { artifactId: buildArtifact().id });
 
-  expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
+  expect(await screen.findByText('This artifact is gone')).toBeOnTheScreen();
 });

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useArtifact } from '../../api/artifacts';
 import { copyText } from '../../components/copyText';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { NotFoundState } from '../../components/NotFoundState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
@@ -30,10 +30,9 @@ export function ArtifactViewerScreen({
   if (hasErrorCode(query.error, 'not_found', 'invalid_request')) {
     return (
       <Screen>
-        <EmptyState
-          icon="trash-outline"
-          tone="neutral"
-          title="This is no longer available"
+        <NotFoundState
+          icon="document-text-outline"
+          title="This artifact is gone"
           message="It was deleted with its chat."
         />
       </Screen>

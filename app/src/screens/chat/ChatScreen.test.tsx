@@ -224,7 +224,7 @@ describe('messages', () => {
   it('hides an expired private conversation', async () => {
     await renderStoredChat([QUESTION], { private: true, expiresAt: '2020-01-01T00:00:00.000Z' });
 
-    expect(await screen.findByText('This chat has been deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('This chat is gone')).toBeOnTheScreen();
   });
 
   it('shows the cause when the messages cannot be loaded', async () => {

@@ -2,8 +2,8 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { CreditChip } from '../../components/CreditChip';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { NotFoundState } from '../../components/NotFoundState';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { setDraftText } from '../../stores/chat/draftStore';
@@ -36,10 +36,9 @@ function ChatContent({ params }: { params: ChatParams }): ReactElement {
   if (chat.isDeleted) {
     return (
       <Screen>
-        <EmptyState
-          icon={isPrivate ? 'lock-closed-outline' : 'trash-outline'}
-          tone="neutral"
-          title="This chat has been deleted"
+        <NotFoundState
+          icon={isPrivate ? 'lock-closed-outline' : 'chatbubble-outline'}
+          title="This chat is gone"
           message={isPrivate ? 'Private chats last 24 hours after their last message.' : undefined}
         />
       </Screen>

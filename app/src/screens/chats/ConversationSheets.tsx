@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useDeleteConversation } from '../../api/conversations';
-import { getErrorMessage } from '../../api/errorMessages';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { showErrorToast } from '../../components/toastStore';
@@ -40,7 +39,7 @@ export function ConversationSheets({
   }
 
   const nonPrivateItems: MenuItem[] = [
-    { label: 'Rename', icon: 'pencil-outline', onPress: () => onOpenSheetChange('rename') },
+    { label: 'Rename', icon: 'create-outline', onPress: () => onOpenSheetChange('rename') },
     {
       label: 'Share',
       icon: 'share-outline',
@@ -71,7 +70,7 @@ export function ConversationSheets({
         confirmLabel="Delete chat"
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onConfirm={deleteConversation}
       />
     </>

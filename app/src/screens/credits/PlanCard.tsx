@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
 import { formatCredits } from '../../components/formatCredits';
 import { Text } from '../../components/Text';
 import { formatInstantDate } from '../../formatting/dates';
@@ -66,9 +67,7 @@ function UpgradeAction(): ReactElement {
   }
   return (
     <>
-      <ActionError
-        message={error ? getErrorMessage(error) : outcome && OUTCOME_MESSAGES[outcome]}
-      />
+      <ErrorText message={error ? getErrorMessage(error) : outcome && OUTCOME_MESSAGES[outcome]} />
       <Button
         label="Upgrade to Pro"
         disabled={!isOnline}
@@ -84,7 +83,7 @@ function ManageAction(): ReactElement {
   const { mutate, error, isPending } = useBillingAction((billing) => billing.manage());
   return (
     <>
-      <ActionError message={error ? getErrorMessage(error) : undefined} />
+      <ErrorText message={error && getErrorMessage(error)} />
       <Button
         label="Manage plan"
         variant="outline"
@@ -93,15 +92,6 @@ function ManageAction(): ReactElement {
         onPress={() => mutate()}
       />
     </>
-  );
-}
-
-function ActionError({ message }: { message: string | undefined }): ReactElement | null {
-  if (!message) return null;
-  return (
-    <Text role="alert" variant="small" color="danger">
-      {message}
-    </Text>
   );
 }
 

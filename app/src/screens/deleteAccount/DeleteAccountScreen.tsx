@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useUser } from '../../api/account';
 import { useBillingAction } from '../../api/billing';
 import { callApi } from '../../api/client';
-import { getErrorMessage } from '../../api/errorMessages';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -67,7 +66,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         confirmLabel="Delete forever"
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onConfirm={() => deletion.mutate()}
       />
     </FormScreen>

@@ -30,13 +30,8 @@ function GoalEditor({ goal }: { goal: Goal | undefined }): ReactElement {
     if (!navigation.isFocused()) return;
     if (goal) {
       // Writing only the changed fields preserves an edit from another device.
-      if (
-        !updateGoal(
-          goal.id,
-          pickBy(values, (_value, name) => dirtyFields[name] === true),
-        )
-      )
-        return;
+      const changes = pickBy(values, (_value, name) => dirtyFields[name] === true);
+      if (!updateGoal(goal.id, changes)) return;
       allowLeaving();
       navigation.goBack();
     } else {

@@ -1,7 +1,6 @@
 import type { MediaAsset } from '@keel/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useDeleteMediaAsset } from '../../api/media';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -78,7 +77,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         confirmLabel="Delete"
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onConfirm={() => deletion.mutate(asset, { onSuccess: handleDeleted })}
       />
     </Screen>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useDeleteAllMemoryItems } from '../../api/memory';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -32,7 +31,7 @@ export function DeleteAllButton({ isVisible }: { isVisible: boolean }): ReactEle
         confirmLabel="Delete all"
         isDestructive
         isLoading={deleteAll.isPending}
-        error={deleteAll.error ? getErrorMessage(deleteAll.error) : undefined}
+        error={deleteAll.error}
         onConfirm={() => deleteAll.mutate(undefined, { onSuccess: closeSheet })}
       />
     </>

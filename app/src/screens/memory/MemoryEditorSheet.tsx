@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { useSaveMemoryItem } from '../../api/memory';
 import { Button } from '../../components/Button';
 import { ChipRow } from '../../components/ChipRow';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DiscardSheet } from '../../components/DiscardSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { Sheet } from '../../components/Sheet';
 import { MEMORY_KIND_LABELS } from './memoryKinds';
@@ -77,15 +77,10 @@ export function MemoryEditorSheet({ item, onClosed }: MemoryEditorSheetProps): R
           isWrapping
         />
       </View>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={status === 'confirmingDiscard'}
         onClose={() => setStatus('editing')}
-        title="Discard your changes?"
-        message="This memory hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={closeSheet}
+        onDiscard={closeSheet}
       />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import type { ListedMemoryItem } from '@keel/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useDeleteMemoryItem, usePinMemoryItem } from '../../api/memory';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
@@ -69,7 +68,7 @@ export function MemoryItemMenu({ item, isOpen, onClose }: MemoryItemMenuProps): 
         confirmLabel="Delete"
         isDestructive
         isLoading={deleteItem.isPending}
-        error={deleteItem.error ? getErrorMessage(deleteItem.error) : undefined}
+        error={deleteItem.error}
         onConfirm={() => deleteItem.mutate(itemId, { onSuccess: closeSheet })}
       />
     </>

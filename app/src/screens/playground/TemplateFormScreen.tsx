@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTemplates } from '../../api/templates';
-import { EmptyState } from '../../components/EmptyState';
+import { NotFoundState } from '../../components/NotFoundState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,11 +17,10 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>): Reac
       <View style={styles.content}>
         <QueryContent query={query}>
           {() => (
-            <EmptyState
+            <NotFoundState
               icon="grid-outline"
-              tone="neutral"
               title="This template is gone"
-              message="Go back to the Playground to choose another."
+              message="The Playground has others to choose from."
             />
           )}
         </QueryContent>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useSavedPrompts } from '../../api/prompts';
-import { EmptyState } from '../../components/EmptyState';
+import { NotFoundState } from '../../components/NotFoundState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,7 +13,7 @@ export function PromptEditorScreen({ route }: ScreenProps<'PromptEditor'>): Reac
 
 function SavedPromptEditor({ promptId }: { promptId: string }): ReactElement {
   const query = useSavedPrompts();
-  const listedPrompt = query.data?.find(({ id }) => id === promptId);
+  const listedPrompt = query.items.find(({ id }) => id === promptId);
   // The form keeps the prompt that it opened with, so a refetch cannot discard typed text.
   const [prompt, setPrompt] = useState(listedPrompt);
   if (!prompt && listedPrompt) setPrompt(listedPrompt);
@@ -22,14 +22,7 @@ function SavedPromptEditor({ promptId }: { promptId: string }): ReactElement {
   return (
     <Screen>
       <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="bookmark-outline"
-            tone="neutral"
-            title="This prompt is gone"
-            message="It may have been deleted on another device."
-          />
-        )}
+        {() => <NotFoundState icon="bookmark-outline" title="This prompt is gone" />}
       </QueryContent>
     </Screen>
   );

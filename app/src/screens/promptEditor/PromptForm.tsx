@@ -8,10 +8,10 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useSavePrompt } from '../../api/prompts';
 import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/toastStore';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { PromptMenu } from './PromptMenu';
@@ -46,11 +46,7 @@ export function PromptForm({ prompt }: { prompt?: SavedPrompt }): ReactElement {
     />
   ) : (
     <>
-      {savePrompt.error && (
-        <Text role="alert" variant="small" color="danger">
-          {getErrorMessage(savePrompt.error)}
-        </Text>
-      )}
+      {savePrompt.error && <ErrorText message={getErrorMessage(savePrompt.error)} />}
       <Button label="Save" isLoading={savePrompt.isPending} onPress={() => void submitForm()} />
     </>
   );

@@ -1,7 +1,6 @@
 import type { SavedPrompt } from '@keel/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errorMessages';
 import { useDeletePrompt } from '../../api/prompts';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { copyText } from '../../components/copyText';
@@ -65,7 +64,7 @@ export function PromptMenu({ prompt, isOpen, onClose, onDeleted }: PromptMenuPro
         confirmLabel="Delete"
         isDestructive
         isLoading={deletePrompt.isPending}
-        error={deletePrompt.error ? getErrorMessage(deletePrompt.error) : undefined}
+        error={deletePrompt.error}
         onConfirm={() => deletePrompt.mutate(prompt.id, { onSuccess: handleDeleted })}
       />
     </>

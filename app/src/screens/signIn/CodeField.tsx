@@ -2,6 +2,7 @@ import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '@keel/core';
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
 import { createThemedStyles, noOutline, radii, useTheme } from '../../theme';
 
@@ -55,11 +56,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {!!error && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppConfig } from '../../api/account';
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
+import { ErrorText } from '../../components/ErrorText';
 import { getSignInErrorMessage } from './signInErrors';
 import { useProviderSignIn } from './signInMutations';
 
@@ -32,11 +32,7 @@ export function SignInButtons(): ReactElement {
 
   return (
     <View style={styles.buttons}>
-      {error && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger" align="center">
-          {getSignInErrorMessage(error)}
-        </Text>
-      )}
+      {error && <ErrorText message={getSignInErrorMessage(error)} align="center" />}
       {providers.map(({ name, ...appearance }) => (
         <Button
           key={name}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProposalChanges } from '../../../stores/goals/edits/proposalEdits';
 import { useGoalRecords } from '../../../stores/goals/goalStore';
+import { useGoalSyncState } from '../../../stores/goals/goalSync';
 import { Button } from '../../Button';
 import { Text } from '../../Text';
 import { useOpeningCount } from '../useOpeningCount';
@@ -26,8 +27,9 @@ export function PendingChanges({
   const { newGoal, rows } = changes;
   const deselectedTaskIds =
     useProposalDraftStore((drafts) => drafts[messageId]?.deselectedTaskIds) ?? [];
+  const hasSynced = useGoalSyncState().status === 'ready';
   const applicableRows = useGoalRecords((records) =>
-    rows.filter((row) => getStaleReason(row, records.getTask(row.taskId)) === null),
+    rows.filter((row) => getStaleReason(row, records.getTask(row.taskId), hasSynced) === null),
   );
   const selectedRows = applicableRows.filter((row) => !deselectedTaskIds.includes(row.taskId));
   const selectedChanges = { newGoal, rows: selectedRows };
@@ -76,7 +78,7 @@ export function PendingChanges({
         </View>
       ) : (
         <Text variant="small" color="textSecondary">
-          Nothing left to change.
+          {hasSynced ? 'Nothing left to change.' : 'Waiting for your tasks to load.'}
         </Text>
       )}
       <ProposalEditorSheet

@@ -2,7 +2,9 @@ import type { ProposalRow } from '@keel/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../stores/goals/clock';
+import { useGoalSyncState } from '../../../stores/goals/goalSync';
 import { useTask } from '../../../stores/goals/taskHooks';
+import { opacities } from '../../../theme';
 import { Checkbox } from '../../Checkbox';
 import { Text } from '../../Text';
 import { toggleTask } from '../tasks/taskCommands';
@@ -17,7 +19,8 @@ interface PendingRowProps {
 export function PendingRow({ row, isSelected, onToggle }: PendingRowProps): ReactElement {
   const today = useToday();
   const task = useTask(row.taskId);
-  const staleReason = getStaleReason(row, task);
+  const hasSynced = useGoalSyncState().status === 'ready';
+  const staleReason = getStaleReason(row, task, hasSynced);
   const title = task?.title ?? row.title;
   return (
     <RowLayout
@@ -76,5 +79,5 @@ function RowLayout({ title, details, isMuted, children }: RowLayoutProps): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
   text: { flex: 1 },
-  stale: { opacity: 0.45 },
+  stale: { opacity: opacities.disabled },
 });

@@ -6,9 +6,13 @@ import type { ProposalChanges } from '../../../stores/goals/edits/proposalEdits'
 import { joinDetails } from '../tasks/taskText';
 
 /** Returns why `row` no longer applies to the current `task`, or null if it does. */
-export function getStaleReason(row: ProposalRow, task: Task | undefined): string | null {
+export function getStaleReason(
+  row: ProposalRow,
+  task: Task | undefined,
+  hasSynced: boolean,
+): string | null {
   if (row.type === 'create_task') return task ? 'Already added' : null;
-  if (!task) return 'This task was deleted';
+  if (!task) return hasSynced ? 'This task was deleted' : 'Not on this phone yet';
   if (task.done) return 'Already done';
   return row.type === 'reschedule_task' && row.dueDate === task.dueDate
     ? 'Already on that date'

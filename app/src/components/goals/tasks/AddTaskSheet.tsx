@@ -6,7 +6,7 @@ import { useToday } from '../../../stores/goals/clock';
 import { addTask } from '../../../stores/goals/taskActions';
 import { useTask } from '../../../stores/goals/taskHooks';
 import { Button } from '../../Button';
-import { ConfirmSheet } from '../../ConfirmSheet';
+import { DiscardSheet } from '../../DiscardSheet';
 import { playImpactHaptic } from '../../haptics';
 import { Icon } from '../../Icon';
 import { Sheet } from '../../Sheet';
@@ -94,15 +94,10 @@ function AddTaskForm({ isOpen, onClose, defaults = {} }: AddTaskSheetProps): Rea
           onSubmitEditing: () => (hasTypedTitle() ? submitForm() : onClose()),
         }}
       />
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isDiscardOpen}
         onClose={() => setIsDiscardOpen(false)}
-        title="Discard this task?"
-        message="It hasn’t been added yet."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={discardDraft}
+        onDiscard={discardDraft}
       />
     </Sheet>
   );

@@ -85,6 +85,7 @@ export function RecurrenceField({
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap' },
-  day: { flexGrow: 1, flexBasis: 40, minWidth: 40, maxWidth: 64, paddingHorizontal: 1 },
+  // Seven touch targets fit on the narrowest phone only by extending into the gutter.
+  days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -12 },
+  day: { flex: 1, maxWidth: 50, paddingHorizontal: 3 },
 });

@@ -1,8 +1,10 @@
+import { partition } from 'es-toolkit';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { createThemedStyles, radii } from '../../../theme';
+import { ErrorText } from '../../ErrorText';
 import { IconButton } from '../../IconButton';
 import { IconTile } from '../../IconTile';
 import { ProgressBar } from '../../ProgressBar';
@@ -17,6 +19,8 @@ export function AttachmentTray({ draft }: { draft: AttachmentDraft }): ReactElem
   const [failureMessage] = draft.uploads.flatMap(({ fileName, state }) =>
     state.status === 'failed' ? [`${fileName}: ${getErrorMessage(state.error)}`] : [],
   );
+  // Failed files come first, so that the controls that unblock Send need no scrolling.
+  const uploads = partition(draft.uploads, ({ state }) => state.status === 'failed').flat();
   return (
     <View>
       <ScrollView
@@ -25,15 +29,11 @@ export function AttachmentTray({ draft }: { draft: AttachmentDraft }): ReactElem
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tray}
       >
-        {draft.uploads.map((upload) => (
+        {uploads.map((upload) => (
           <UploadTile key={upload.id} upload={upload} onRemove={() => draft.remove([upload.id])} />
         ))}
       </ScrollView>
-      {failureMessage && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger" style={styles.failure}>
-          {failureMessage}
-        </Text>
-      )}
+      <ErrorText message={failureMessage} style={styles.failure} />
     </View>
   );
 }

@@ -75,7 +75,7 @@ export function MessageSheets({
   ];
   const editItem: MenuItem = {
     label: 'Edit and resend',
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     disabled: !canRequest || lastReply?.status === 'pending',
     onPress: () => onOpenSheetChange('edit'),
   };

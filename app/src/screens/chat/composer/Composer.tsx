@@ -2,6 +2,7 @@ import { calculatePrice, getToolInputError, messageTextSchema, type ToolRequest 
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAppConfig } from '../../../api/account';
+import { ErrorText } from '../../../components/ErrorText';
 import { formatCredits } from '../../../components/formatCredits';
 import { Text } from '../../../components/Text';
 import { AttachmentTray } from '../../../components/tools/attachments/AttachmentTray';
@@ -97,11 +98,7 @@ export function Composer({
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
-        {limitMessage && (
-          <Text role="alert" aria-live="polite" variant="small" color="danger" style={styles.limit}>
-            {limitMessage}
-          </Text>
-        )}
+        <ErrorText message={limitMessage} style={styles.limit} />
         <View style={styles.toolbar}>
           <ComposerMenus
             attachmentDraft={attachmentDraft}
