@@ -85,15 +85,15 @@ test('keeps an image in the Library until it is deleted there', async ({ page })
 
   await expect(page.getByText('No images yet')).toBeVisible();
   await page.getByRole('tab', { name: 'Chats' }).click();
-  await page.getByRole('button', { name: /^A lighthouse/i }).click();
+  await page.getByRole('button', { name: /^Lighthouse/ }).click();
   await expect(page.getByText('This image was deleted.')).toBeVisible();
 });
 
 test('renews an image link that is refused', async ({ page }) => {
-  await page.route(/files(\/|%2F)/, (route) => route.fulfill({ status: 403 }), { times: 1 });
-  const refusal = page.waitForResponse((response) => response.status() === 403);
   await openNewChat(page);
   await selectTool(page, 'Image');
+  await page.route('**/media/files/*', (route) => route.fulfill({ status: 403 }), { times: 1 });
+  const refusal = page.waitForResponse((response) => response.status() === 403);
 
   await sendMessage(page, 'A lighthouse');
 
@@ -119,22 +119,24 @@ test('plays and seeks a sound effect of the chosen length', async ({ page }) => 
   await expect(player).toContainText(/0:1[6-9] \/ 0:30/);
 });
 
-test('plays a video that finished while the app was closed', async ({ page }) => {
+test('plays a video that finished while the app was closed', async ({ page, context }) => {
   const marker = createMarker();
   await model.script('video', marker, { hold: true });
   await openNewChat(page);
   await selectTool(page, 'Video');
   await sendMessage(page, `Waves ${marker}`);
   await expect(page.getByText('Making your video')).toBeVisible();
-  await page.goto('about:blank');
+  await page.close();
   await model.release(marker);
-  await page.goto('/');
-  await page.getByRole('button', { name: /^Waves/ }).click();
+  const reopenedPage = await context.newPage();
+  await reopenedPage.goto('/');
+  await reopenedPage.getByRole('button', { name: /^Waves/ }).click();
 
-  await getButton(page, 'Play video').click();
+  await getButton(reopenedPage, 'Play video').click();
 
-  await expect(page.getByRole('group', { name: 'Video player' })).toContainText(/0:0[1-9] \//);
-  await expect(page.locator('video')).not.toHaveJSProperty('videoWidth', 0);
+  const player = reopenedPage.getByRole('group', { name: 'Video player' });
+  await expect(player).toContainText(/0:0[1-9] \//);
+  await expect(player.locator('video')).not.toHaveJSProperty('videoWidth', 0);
 });
 
 test('sends an attached text file to the model', async ({ page }) => {

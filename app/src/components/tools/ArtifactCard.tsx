@@ -37,10 +37,10 @@ export function ArtifactCard({ artifact }: { artifact: ArtifactSummary }): React
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 14 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
   text: { flex: 1 },
   openLabel: {
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderWidth: 1,
     borderRadius: radii.pill,

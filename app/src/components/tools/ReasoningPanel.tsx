@@ -1,8 +1,9 @@
 import type { Message } from '@keel/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useActiveReply, type ActiveReply } from '../../stores/chat/replyStore';
-import { createThemedStyles, layout } from '../../theme';
+import { layout } from '../../theme';
+import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Markdown } from '../markdown/Markdown';
 import { Text } from '../Text';
@@ -11,7 +12,6 @@ import { TOOL_LABELS } from './toolLabels';
 
 /** How long an intense thinking reply took, and its reasoning, collapsed, if the model gave any. */
 export function ReasoningPanel({ message }: { message: Message }): ReactElement | null {
-  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const { conversationId, reasoning } = message;
   const selectText = (reply: ActiveReply): string =>
@@ -43,15 +43,15 @@ export function ReasoningPanel({ message }: { message: Message }): ReactElement 
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textSecondary" />
       </Touchable>
       {isExpanded && (
-        <View style={styles.reasoning}>
+        <Card style={styles.reasoning}>
           <Markdown text={reasoning?.text ?? streamedText ?? ''} isStreaming={!reasoning} />
-        </View>
+        </Card>
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,5 +60,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: -8,
   },
   label: { flexShrink: 1 },
-  reasoning: { marginTop: 8, paddingLeft: 12, borderLeftWidth: 2, borderColor: colors.border },
-}));
+  reasoning: { marginTop: 8 },
+});

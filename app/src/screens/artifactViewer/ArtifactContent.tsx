@@ -1,15 +1,15 @@
 import type { Artifact } from '@keel/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
 import { CodeBlock } from '../../components/markdown/CodeBlock';
 import { Markdown } from '../../components/markdown/Markdown';
-import { Tabs } from '../../components/Tabs';
 import { getServices } from '../../services/services';
 import { layout } from '../../theme';
 
-const WEBSITE_TABS = [
-  { value: 'preview', label: 'Preview' },
-  { value: 'code', label: 'Code' },
+const WEBSITE_MODES = [
+  { value: 'preview', label: 'Preview', icon: 'eye-outline' },
+  { value: 'code', label: 'Code', icon: 'code-slash-outline' },
 ] as const;
 
 export function ArtifactContent({ artifact }: { artifact: Artifact }): ReactElement {
@@ -28,13 +28,13 @@ export function ArtifactContent({ artifact }: { artifact: Artifact }): ReactElem
 
 function WebsiteContent({ artifact }: { artifact: Artifact }): ReactElement {
   const { WebsiteView } = getServices();
-  const [tab, setTab] = useState<'preview' | 'code'>('preview');
+  const [mode, setMode] = useState<'preview' | 'code'>('preview');
   return (
     <>
-      <View style={styles.tabs}>
-        <Tabs options={WEBSITE_TABS} value={tab} onChange={setTab} />
+      <View style={styles.modes}>
+        <ChipRow label="View" options={WEBSITE_MODES} value={mode} onChange={setMode} />
       </View>
-      {tab === 'preview' ? (
+      {mode === 'preview' ? (
         <WebsiteView title={artifact.title} html={artifact.content} />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
@@ -47,5 +47,5 @@ function WebsiteContent({ artifact }: { artifact: Artifact }): ReactElement {
 
 const styles = StyleSheet.create({
   page: { padding: layout.gutter },
-  tabs: { paddingHorizontal: layout.gutter },
+  modes: { paddingHorizontal: layout.gutter, paddingVertical: 4 },
 });
