@@ -66,6 +66,26 @@ describe('createBlockSplitter', () => {
     expect(parse.mock.calls.join('').length).toBeLessThan(100);
   });
 
+  it('parses only the last part to append a word to a paragraph of 40 KB', () => {
+    const text = 'A sentence of a long reply. '.repeat(1_450);
+    const splitBlocks = createBlockSplitter();
+    splitBlocks(text);
+    const parse = jest.spyOn(markdownParser, 'parseBlockTokens').mockClear();
+
+    splitBlocks(`${text}word`);
+
+    expect(parse.mock.calls.join('').length).toBeLessThan(2_100);
+  });
+
+  it('gives the same parts for a streamed long paragraph as for the whole text', () => {
+    const text = `# Title\n${'One **bold. Span** ends. - Two\nlines. '.repeat(200)}\n\nEnd`;
+    const splitBlocks = createBlockSplitter();
+
+    for (let length = 0; length < text.length; length += 7) splitBlocks(text.slice(0, length));
+
+    expect(splitBlocks(text)).toEqual(splitAtOnce(text));
+  });
+
   it('keeps the identity of final blocks', () => {
     const splitBlocks = createBlockSplitter();
     const [firstBlock] = splitBlocks('One\n\nTwo\n\nThree');

@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { parseBlockTokens, type Token } from './markdownParser';
+import { splitParagraph } from './splitParagraph';
 
-/** A top-level block, or one item of a top-level list. It renders without its neighbours. */
+/** A top-level block, list item or part of a long paragraph. It renders without its neighbours. */
 export type Block =
   | { kind: 'code'; code: string; language: string }
   | { kind: 'listItem'; source: string; markup: string; ordinal: number }
@@ -60,7 +62,12 @@ function parseRemainder(state: SplitState, text: string): SplitState {
       finalOffset = getLineOffset(startLine);
     }
     const source = text.slice(getLineOffset(startLine), getLineOffset(endLine));
-    blocks.push(createBlock(token, source, blocks.at(-1)));
+    const parts = token.type === 'paragraph_open' ? splitParagraph(source) : [source];
+    for (const part of parts) blocks.push(createBlock(token, part, blocks.at(-1)));
+    if (parts.length > 1) {
+      finalBlockCount = blocks.length - 1;
+      finalOffset = getLineOffset(startLine) + sumBy(parts.slice(0, -1), ({ length }) => length);
+    }
 
     const codeOffset = getLineOffset(startLine + 1);
     if (isStartFinal && source.startsWith(token.markup) && isOpenFence(token, text, codeOffset)) {
