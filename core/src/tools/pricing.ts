@@ -14,6 +14,9 @@ export type CreditCosts = z.infer<typeof creditCostsSchema>;
 
 const AUDIO_BILLING_UNIT_SEC = 30;
 const SLOW_SPEECH_CHARACTERS_PER_SEC = 10;
+/** Chinese, Japanese and Korean characters, each of which is a syllable. */
+const SYLLABIC_CHARACTER_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/g;
+const SLOW_SPEECH_SYLLABLES_PER_SEC = 3;
 
 /** Returns the price shown before sending, which is also the amount that the server reserves. */
 export function calculatePrice(costs: CreditCosts, toolRequest: ToolRequest, text: string): number {
@@ -37,5 +40,10 @@ export function calculateAudioCost(costs: CreditCosts, durationSec: number): num
 
 function estimateMaxDurationSec(audio: AudioOptions, text: string): number {
   if (audio.mode !== 'script') return audio.durationSec;
-  return text.trim().length / SLOW_SPEECH_CHARACTERS_PER_SEC;
+  const script = text.trim();
+  const syllableCount = script.match(SYLLABIC_CHARACTER_PATTERN)?.length ?? 0;
+  return (
+    syllableCount / SLOW_SPEECH_SYLLABLES_PER_SEC +
+    (script.length - syllableCount) / SLOW_SPEECH_CHARACTERS_PER_SEC
+  );
 }
