@@ -18,9 +18,9 @@ export interface Behavior extends ReplyContent {
   /** Restricts a `json` script to the response schema of this name. */
   schemaName?: string;
   refusal?: string;
-  /** HTTP error status. The response forbids a retry unless `isRetryable` is set. */
+  /** HTTP error status. The response forbids a retry unless `retryAfterMs` is set. */
   status?: number;
-  isRetryable?: boolean;
+  retryAfterMs?: number;
   /**
    * `none` closes the stream without a finish reason, `drop` resets the connection, and `stall`
    * keeps it open. A video job fails on `drop` and stays pending on `stall`.

@@ -43,7 +43,10 @@ export function createFakeModelRouter({ isPaced = false }: FakeModelOptions = {}
     const released = script?.behavior.hold ? script.released : null;
     if (behavior.status) {
       await released?.opened;
-      response.set({ 'x-should-retry': `${behavior.isRetryable ?? false}`, 'retry-after-ms': '1' });
+      const { retryAfterMs } = behavior;
+      response.set(
+        retryAfterMs ? { 'retry-after-ms': `${retryAfterMs}` } : { 'x-should-retry': 'false' },
+      );
       response.status(behavior.status).json({ error: { code: null, message: 'Scripted error' } });
       return;
     }

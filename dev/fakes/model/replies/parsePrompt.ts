@@ -19,7 +19,7 @@ export interface UserData {
 
 export interface Prompt {
   systemText: string;
-  /** What the user typed last, without attachments or the artifact under revision. */
+  /** What the user typed last, without attachments or artifacts. */
   userText: string;
   personaName: string;
   userData: UserData;
@@ -40,7 +40,8 @@ const EMPTY_USER_DATA: UserData = {
 };
 
 const ATTACHMENT_PATTERN = /^Attached file, as JSON.*\n(.*)$/;
-const REVISION_PATTERN = /^.*? (".*")\. .*\n<current_artifact>\n([^]*)\n<\/current_artifact>$/;
+const REVISION_PATTERN = /^Write .*? (".*")\. .*\n<artifact_\S+>\n([^]*)\n<\/artifact_\S+>$/;
+const REFERENCE_PATTERN = /^For reference, .*\n<artifact_/;
 
 export function parsePrompt(body: RequestBody): Prompt {
   const messages = body.messages ?? (body.input as RequestMessage[]);
@@ -64,7 +65,7 @@ export function parsePrompt(body: RequestBody): Prompt {
       prompt.attachments.push(JSON.parse(attachmentJson) as Prompt['attachments'][0]);
     else if (titleJson)
       prompt.revisedArtifact = { title: JSON.parse(titleJson) as string, content };
-    else prompt.userText += text;
+    else if (!REFERENCE_PATTERN.test(text)) prompt.userText += text;
   }
   return prompt;
 }

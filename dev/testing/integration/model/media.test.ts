@@ -12,7 +12,7 @@ beforeEach(() => {
 
 describe('media requests', () => {
   it('does not retry a failed generation', async () => {
-    await model.script('image', prompt, { status: 500, isRetryable: true });
+    await model.script('image', prompt, { status: 500, retryAfterMs: 1 });
 
     await expect(provider.generateImage(prompt)).rejects.toMatchObject({ failure: 'interrupted' });
   });

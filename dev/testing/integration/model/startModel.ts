@@ -1,11 +1,8 @@
 import { createModelProvider } from '@keel/functions/services/model/openAiModelProvider';
 import express from 'express';
 import { afterAll } from 'vitest';
-import {
-  createFakeModelClient,
-  createFakeModelRouter,
-  getFakeModelVariables,
-} from '../../../fakes/model';
+import { createFakeModelClient, getFakeModelVariables } from '../../../fakes/model/fakeModelClient';
+import { createFakeModelRouter } from '../../../fakes/model/fakeModelRouter';
 import { listen } from '../../../listen';
 
 /** Starts the fake model for one test file and connects the production adapter to it. */

@@ -95,9 +95,17 @@ describe.each(['text', 'web'] as const)('streamText with the %s capability', (ca
   });
 
   it('retries a request that is rate limited once', async () => {
-    await model.script(capability, prompt, { status: 429, isRetryable: true });
+    await model.script(capability, prompt, { status: 429, retryAfterMs: 1 });
 
     expect((await streamText()).finishReason).toBe('completed');
+  });
+
+  it('fails as a timeout when Retry-After exceeds the stall timeout', async () => {
+    await model.script(capability, prompt, { status: 429, retryAfterMs: 3_600_000 });
+
+    const result = shortTimeoutProvider.streamText(buildRequest({ capability }));
+
+    await expect(result).rejects.toMatchObject({ failure: 'timeout' });
   });
 });
 

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { toModelError } from './modelErrors';
 import { ModelError, type TextRequest, type TextResult } from './modelProvider';
 
@@ -28,24 +29,33 @@ export async function readTextStream(
   const stallTimer = setTimeout(() => stallController.abort(), stallTimeoutMs);
   const streamSignal = AbortSignal.any([stallController.signal, ...(signal ? [signal] : [])]);
   const updates: TextUpdate[] = [];
-  let streamError = new ModelError('interrupted', 'Model stream ended without a finish reason');
-  try {
+  async function readUpdates(): Promise<void> {
     for await (const update of openStream(streamSignal)) {
+      if (streamSignal.aborted) return;
       stallTimer.refresh();
       updates.push(update);
       if (update.reasoning) onReasoning?.(update.reasoning);
       if (update.text) onText?.(update.text);
     }
+  }
+
+  let streamError = new ModelError('interrupted', 'Model stream ended without a finish reason');
+  try {
+    // The client ignores an abort while it waits for a `Retry-After` delay, which has no limit.
+    await Promise.race([readUpdates(), once(streamSignal, 'abort')]);
   } catch (error) {
     streamError = toModelError(error);
-  } finally {
-    clearTimeout(stallTimer);
   }
+  clearTimeout(stallTimer);
+  const hasStalled = stallController.signal.aborted;
+  // Node keeps a combined signal in memory for as long as it has a listener and has not fired.
+  stallController.abort();
+
   // The stream is read to its end, past the finish reason, so that its connection can be reused.
   const finishReason = updates.find((update) => update.finishReason)?.finishReason;
   if (finishReason) return mergeUpdates(updates, finishReason);
   if (signal?.aborted) return mergeUpdates(updates, 'aborted');
-  if (stallController.signal.aborted) {
+  if (hasStalled) {
     throw new ModelError('timeout', `Model stream sent nothing for ${stallTimeoutMs} ms`);
   }
   if (streamError.failure !== 'refused') throw streamError;

@@ -1,3 +1,0 @@
-export { createFakeMediaStore } from './fakeMediaStore';
-export { createFakeMediaStoreClient } from './fakeMediaStoreClient';
-export { createFakeMediaStoreRouter } from './fakeMediaStoreRouter';

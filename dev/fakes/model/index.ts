@@ -1,2 +1,0 @@
-export { createFakeModelClient, getFakeModelVariables } from './fakeModelClient';
-export { createFakeModelRouter } from './fakeModelRouter';
