@@ -1,32 +1,29 @@
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { getOwnerId } from '../database/collections';
 import { readVersioned, runOptimisticWrite } from '../database/optimisticWrite';
+import { processDocuments } from '../database/processDocuments';
 import type { MaintenanceTask } from '../jobs/job';
 import type { Services } from '../services/services';
 import { markConversationDeleted } from './deleteConversation';
 import { isConversationReadable, type StoredConversation, type StoredReply } from './records';
 import { failReplyIfLeaseExpired } from './replyLease';
 
-const BATCH_SIZE = 200;
-
-async function failRepliesWithExpiredLeases(services: Services): Promise<void> {
-  const replies: Query = services.firestore.collectionGroup('messages');
-  const { docs } = await (replies as Query<StoredReply>)
-    .where('leaseExpiresAt', '<=', services.clock.now().toISOString())
-    .limit(BATCH_SIZE)
-    .get();
-  await Promise.all(
-    docs.map((reply) => failReplyIfLeaseExpired(services, getOwnerId(reply.ref), reply.data())),
+function failRepliesWithExpiredLeases(services: Services): Promise<void> {
+  const query = services.firestore
+    .collectionGroup('messages')
+    .where('leaseExpiresAt', '<=', services.clock.now().toISOString());
+  return processDocuments(services, query as Query<StoredReply>, (reply) =>
+    failReplyIfLeaseExpired(services, getOwnerId(reply.ref), reply.data()),
   );
 }
 
-async function deleteExpiredConversations(services: Services): Promise<void> {
-  const conversations: Query = services.firestore.collectionGroup('conversations');
-  const { docs } = await (conversations as Query<StoredConversation>)
-    .where('expiresAt', '<=', services.clock.now().toISOString())
-    .limit(BATCH_SIZE)
-    .get();
-  await Promise.all(docs.map(({ ref }) => deleteConversationIfExpired(services, ref)));
+function deleteExpiredConversations(services: Services): Promise<void> {
+  const query = services.firestore
+    .collectionGroup('conversations')
+    .where('expiresAt', '<=', services.clock.now().toISOString());
+  return processDocuments(services, query as Query<StoredConversation>, ({ ref }) =>
+    deleteConversationIfExpired(services, ref),
+  );
 }
 
 function deleteConversationIfExpired(

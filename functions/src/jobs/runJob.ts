@@ -1,6 +1,8 @@
 import { addMinutes } from 'date-fns';
+import { limitAsync } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { getServerCollection } from '../database/collections';
+import { processDocuments } from '../database/processDocuments';
 import { describeError } from '../services/describeError';
 import type { Services } from '../services/services';
 import { JOB_HANDLERS } from './handlers';
@@ -9,7 +11,7 @@ import type { Job } from './job';
 /** Longer than the 540 s timeout of the functions that run jobs. */
 const LEASE_MINUTES = 10;
 const MAX_RETRY_DELAY_MINUTES = 60;
-const DUE_JOB_BATCH_SIZE = 50;
+const DUE_JOB_CONCURRENCY = 50;
 
 /** Runs the job `jobId` if it is due and no other invocation holds its lease. */
 export async function runJob(services: Services, jobId: string): Promise<void> {
@@ -27,12 +29,11 @@ export async function runJob(services: Services, jobId: string): Promise<void> {
 }
 
 /** Runs the jobs whose trigger was lost, whose attempt failed, or which asked to continue. */
-export async function runDueJobs(services: Services): Promise<void> {
-  const { docs } = await getServerCollection<Job>(services.firestore, 'jobs')
-    .where('runAt', '<=', services.clock.now().toISOString())
-    .limit(DUE_JOB_BATCH_SIZE)
-    .get();
-  await Promise.all(docs.map(({ id }) => runJob(services, id)));
+export function runDueJobs(services: Services): Promise<void> {
+  const jobs = getServerCollection<Job>(services.firestore, 'jobs');
+  const query = jobs.where('runAt', '<=', services.clock.now().toISOString());
+  const runLimitedJob = limitAsync(runJob, DUE_JOB_CONCURRENCY);
+  return processDocuments(services, query, ({ id }) => runLimitedJob(services, id));
 }
 
 function claimJob(
@@ -59,6 +60,8 @@ async function runAttempt(
 ): Promise<Pick<Job, 'runAt' | 'attemptCount'> | null> {
   const { type, userId, recordId, attemptCount } = job;
   const handler = JOB_HANDLERS[type];
+  // An attempt that killed its process did not reach the check below.
+  if (attemptCount > handler.maxAttempts) return null;
   try {
     const continuation = await handler.run(services, job);
     return continuation ? { runAt: continuation.runAt.toISOString(), attemptCount: 0 } : null;
