@@ -1,4 +1,4 @@
-import type { Artifact, ArtifactKind } from '@keel/core';
+import type { ArtifactKind } from '@keel/core';
 import type { ModelMessage } from '../services/model/modelProvider';
 
 const CONTENT_RULES: Record<ArtifactKind, string> = {
@@ -9,25 +9,16 @@ const CONTENT_RULES: Record<ArtifactKind, string> = {
   code: 'the complete source of one file that runs as it is. Explanations go in its comments.',
 };
 
-/** Adds the output format to the system message, and `revisedArtifact` to the last user message. */
+/** Adds the output format to the system message. */
 export function buildArtifactMessages(
   modelMessages: ModelMessage[],
   kind: ArtifactKind,
-  revisedArtifact: Artifact | null,
 ): ModelMessage[] {
-  return modelMessages.map((message, index): ModelMessage => {
-    if (message.role === 'system' && index === 0) {
-      return { role: 'system', content: `${message.content}\n\n${buildInstructions(kind)}` };
-    }
-    if (message.role === 'user' && index === modelMessages.length - 1 && revisedArtifact) {
-      const { content } = message;
-      const parts =
-        typeof content === 'string' ? [{ type: 'text' as const, text: content }] : content;
-      const text = formatRevisedArtifact(revisedArtifact);
-      return { role: 'user', content: [{ type: 'text', text }, ...parts] };
-    }
-    return message;
-  });
+  return modelMessages.map((message) =>
+    message.role === 'system'
+      ? { role: 'system', content: `${message.content}\n\n${buildInstructions(kind)}` }
+      : message,
+  );
 }
 
 function buildInstructions(kind: ArtifactKind): string {
@@ -41,11 +32,4 @@ Note: one to three sentences for the chat, on one line
 the content, not wrapped in a code fence
 
 The content is ${CONTENT_RULES[kind]}`;
-}
-
-function formatRevisedArtifact({ title, content }: Artifact): string {
-  return `Write a complete new version of the artifact ${JSON.stringify(title)}. Apply the instruction that follows it, and keep everything else.
-<current_artifact>
-${content}
-</current_artifact>`;
 }

@@ -4,7 +4,7 @@ import { MODEL_BUDGET } from '../config/modelBudget';
 import { truncateText } from '../truncateText';
 import { buildArtifactMessages } from './buildArtifactMessages';
 import { parseArtifactOutput, type ArtifactOutput } from './parseArtifactOutput';
-import { readArtifact, readArtifactVersions } from './readArtifact';
+import { readArtifactVersions } from './readArtifact';
 import { getArtifactCollection } from './records';
 
 const MAX_TITLE_LENGTH = 80;
@@ -12,16 +12,13 @@ const MAX_LANGUAGE_LENGTH = 30;
 
 /** Generates an artifact, or a new version of one. Its content is not streamed to the chat. */
 export const generateArtifactReply: ReplyGenerator = async (context) => {
-  const { services, userId, toolRequest, revisedArtifactId, modelMessages, signal } = context;
+  const { services, userId, toolRequest, modelMessages, signal } = context;
   if (toolRequest.tool !== 'artifact') throw new Error(`Unexpected tool ${toolRequest.tool}`);
   const { kind } = toolRequest;
-  const revisedArtifact = revisedArtifactId
-    ? await readArtifact(services, userId, revisedArtifactId)
-    : null;
 
   const { finishReason, text } = await services.modelProvider.streamText({
     capability: 'text',
-    messages: buildArtifactMessages(modelMessages, kind, revisedArtifact),
+    messages: buildArtifactMessages(modelMessages, kind),
     maxOutputTokens: MODEL_BUDGET.artifactOutputTokenCount,
     signal,
   });
@@ -36,7 +33,7 @@ export const generateArtifactReply: ReplyGenerator = async (context) => {
     return { status: 'failed', failure: 'artifact_incomplete', content: {} };
   }
 
-  const artifact = await buildArtifact(context, kind, output, revisedArtifact);
+  const artifact = await buildArtifact(context, kind, output);
   return {
     status: 'done',
     content: { text: output.note, artifact: artifactSummarySchema.parse(artifact) },
@@ -47,10 +44,9 @@ export const generateArtifactReply: ReplyGenerator = async (context) => {
 };
 
 async function buildArtifact(
-  { services, userId, conversation, message, prompt }: ReplyContext,
+  { services, userId, conversation, message, prompt, revisedArtifact }: ReplyContext,
   kind: ArtifactKind,
   output: ArtifactOutput,
-  revisedArtifact: Artifact | null,
 ): Promise<Artifact> {
   // A conversation runs one reply at a time, so no other version can take the next number.
   const [latestVersion] = revisedArtifact

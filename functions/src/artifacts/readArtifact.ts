@@ -1,19 +1,13 @@
-import { ApiError, artifactSummarySchema, type Artifact, type ArtifactSummary } from '@keel/core';
-import { requireConversation } from '../chat/records';
+import { artifactSummarySchema, type Artifact, type ArtifactSummary } from '@keel/core';
 import type { Services } from '../services/services';
 import { getArtifactCollection } from './records';
 
-/** Reads an artifact of a readable conversation, or throws `not_found`. */
 export async function readArtifact(
-  services: Services,
+  { firestore }: Services,
   userId: string,
   artifactId: string,
-): Promise<Artifact> {
-  const snapshot = await getArtifactCollection(services.firestore, userId).doc(artifactId).get();
-  const artifact = snapshot.data();
-  if (!artifact) throw new ApiError('not_found', `artifactId: no artifact ${artifactId}`);
-  await requireConversation(services, userId, artifact.conversationId);
-  return artifact;
+): Promise<Artifact | undefined> {
+  return (await getArtifactCollection(firestore, userId).doc(artifactId).get()).data();
 }
 
 /** Reads the newest `maxCount` versions of a series, newest first, without their content. */

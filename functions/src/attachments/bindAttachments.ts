@@ -1,4 +1,4 @@
-import { ApiError, attachmentSchema, type Attachment, type Conversation } from '@keel/core';
+import { ApiError, type Conversation } from '@keel/core';
 import { uniq } from 'es-toolkit';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { readVersioned, type Versioned } from '../database/optimisticWrite';
@@ -21,18 +21,17 @@ export function readAttachments(
   );
 }
 
-/** Makes `attachments` part of `conversation`, and returns them as the Message stores them. */
+/** Makes `attachments` part of `conversation`. */
 export function bindAttachments(
   batch: WriteBatch,
   attachments: readonly Versioned<StoredAttachment>[],
   conversation: Pick<Conversation, 'id' | 'private'>,
-): Attachment[] {
-  return attachments.map(({ record, reference, precondition }) => {
+): void {
+  for (const { record, reference, precondition } of attachments) {
     if (record.conversationId !== null && record.conversationId !== conversation.id) {
       throw new ApiError('not_found', `attachmentIds: ${record.id} is in another conversation`);
     }
     const changes = { conversationId: conversation.id, private: conversation.private };
     batch.update(reference, { ...changes, expiresAt: null }, precondition);
-    return attachmentSchema.parse(record);
-  });
+  }
 }

@@ -31,6 +31,7 @@ async function deleteConversationRecords(collection: Query, conversationId: stri
   const batch = collection.firestore.batch();
   for (const { ref } of docs) batch.delete(ref);
   await batch.commit();
-  if (docs.length === DELETE_BATCH_SIZE)
+  if (docs.length === DELETE_BATCH_SIZE) {
     await deleteConversationRecords(collection, conversationId);
+  }
 }

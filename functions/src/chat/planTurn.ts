@@ -10,7 +10,7 @@ import {
   type ToolRequest,
 } from '@keel/core';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { getArtifactCollection } from '../artifacts/records';
+import { readArtifact } from '../artifacts/readArtifact';
 import { readAttachments } from '../attachments/bindAttachments';
 import type { StoredAttachment } from '../attachments/records';
 import { CREDIT_COSTS } from '../config/creditCosts';
@@ -182,8 +182,7 @@ async function planReviseArtifact(
   { artifactId, instruction }: ActionOfType<'revise_artifact'>,
 ): Promise<TurnPlan> {
   const { services, userId, conversationId } = context;
-  const artifacts = getArtifactCollection(services.firestore, userId);
-  const artifact = (await artifacts.doc(artifactId).get()).data();
+  const artifact = await readArtifact(services, userId, artifactId);
   if (artifact?.conversationId !== conversationId) {
     throw new ApiError('not_found', `artifactId: no artifact ${artifactId} in the conversation`);
   }

@@ -177,3 +177,7 @@ export function hasMediaTool({ tool }: Message): boolean {
 export function isRunning({ status }: Message): boolean {
   return status === 'streaming' || status === 'pending';
 }
+
+export function isStreaming({ status }: Message): boolean {
+  return status === 'streaming';
+}

@@ -1,6 +1,13 @@
-import type { Conversation, Message, ReplyFailure, ToolRequest } from '@keel/core';
+import {
+  hasErrorCode,
+  type Artifact,
+  type Conversation,
+  type Message,
+  type ReplyFailure,
+  type ToolRequest,
+} from '@keel/core';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import type { ModelMessage } from '../services/model/modelProvider';
+import { ModelError, type ModelMessage } from '../services/model/modelProvider';
 import type { Services } from '../services/services';
 
 export interface ReplyContext {
@@ -13,7 +20,7 @@ export interface ReplyContext {
   prompt: string;
   toolRequest: ToolRequest;
   /** The artifact version that `prompt` revises. */
-  revisedArtifactId: string | null;
+  revisedArtifact: Artifact | undefined;
   /** System context and history, ending with the user message. Empty for the media tools. */
   modelMessages: ModelMessage[];
   /** Fires when the user stops the reply. */
@@ -41,3 +48,9 @@ export type ReplyOutcome =
 
 /** Produces the reply for one tool. A thrown error fails the reply and refunds it. */
 export type ReplyGenerator = (context: ReplyContext) => Promise<ReplyOutcome>;
+
+/** Returns the cause that the user is shown for an error thrown during generation. */
+export function getReplyFailure(error: unknown): ReplyFailure {
+  if (error instanceof ModelError) return error.failure;
+  return hasErrorCode(error, 'storage_unavailable') ? 'storage_failed' : 'interrupted';
+}

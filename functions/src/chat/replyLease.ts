@@ -1,5 +1,6 @@
 import { ApiError } from '@keel/core';
 import { addSeconds } from 'date-fns';
+import { delay, noop } from 'es-toolkit';
 import { runOptimisticWrite } from '../database/optimisticWrite';
 import { describeError } from '../services/describeError';
 import type { Services } from '../services/services';
@@ -7,6 +8,7 @@ import {
   getMessageCollection,
   hasMediaTool,
   isRunning,
+  isStreaming,
   readReply,
   requireReply,
   type StoredMessage,
@@ -34,24 +36,32 @@ export function holdLease(
   target: ReplyTarget,
   getPartialContent: () => ReplyContent,
 ): Lease {
-  const controller = new AbortController();
+  const stopController = new AbortController();
+  const releaseController = new AbortController();
   const abortIfEnded = (reply: StoredMessage | undefined): void => {
-    if (!isStreamingReply(reply) || reply.isStopRequested) controller.abort();
+    const isGenerating = reply?.role === 'assistant' && isStreaming(reply);
+    if (!isGenerating || reply.isStopRequested) stopController.abort();
   };
   const logError = (error: unknown): void => {
     services.logger.warn('Reply lease update failed', { ...target, ...describeError(error) });
   };
+  // One renewal runs at a time: overlapping ones would fail each other's precondition.
+  async function renewUntilReleased(): Promise<void> {
+    for (;;) {
+      await delay(RENEWAL_INTERVAL_MS, { signal: releaseController.signal });
+      await renewLease(services, target, getPartialContent).then(abortIfEnded, logError);
+    }
+  }
+
   // Stop can arrive at any instance, so it travels through the stored Message.
   const unsubscribe = getMessageCollection(services.firestore, target.userId)
     .doc(target.messageId)
     .onSnapshot((snapshot) => abortIfEnded(snapshot.data()), logError);
-  const renewalTimer = setInterval(() => {
-    renewLease(services, target, getPartialContent).then(abortIfEnded, logError);
-  }, RENEWAL_INTERVAL_MS);
+  renewUntilReleased().catch(noop);
   return {
-    signal: controller.signal,
+    signal: stopController.signal,
     release() {
-      clearInterval(renewalTimer);
+      releaseController.abort();
       unsubscribe();
     },
   };
@@ -64,20 +74,23 @@ export function requestStop(services: Services, { userId, messageId }: ReplyTarg
     if (isRunning(record) && hasMediaTool(record)) {
       throw new ApiError('conflict', `A reply with tool ${record.tool} cannot be stopped`);
     }
-    if (record.status === 'streaming') batch.update(reference, { isStopRequested: true });
+    if (isStreaming(record)) batch.update(reference, { isStopRequested: true });
   });
 }
 
-/** Fails and refunds `reply` if its function has stopped renewing. Returns whether it expired. */
+/** Fails and refunds `reply` if its function has stopped renewing. Returns whether to reread it. */
 export async function failReplyIfLeaseExpired(
   services: Services,
   userId: string,
-  { id, leaseExpiresAt }: StoredReply,
+  reply: StoredReply,
 ): Promise<boolean> {
-  if (!leaseExpiresAt || leaseExpiresAt > services.clock.now().toISOString()) return false;
+  const isLeaseExpired = ({ leaseExpiresAt }: StoredReply): boolean =>
+    leaseExpiresAt !== null && leaseExpiresAt <= services.clock.now().toISOString();
+  if (!isLeaseExpired(reply)) return false;
   await settleReply(
     services,
-    { userId, messageId: id },
+    // The function may have renewed the lease, or queued a media job, since `reply` was read.
+    { userId, messageId: reply.id, shouldSettle: isLeaseExpired },
     { status: 'failed', failure: 'interrupted', content: {} },
   );
   return true;
@@ -97,8 +110,4 @@ function renewLease(
     }
     return reply?.record;
   });
-}
-
-function isStreamingReply(message: StoredMessage | undefined): message is StoredReply {
-  return message?.status === 'streaming';
 }

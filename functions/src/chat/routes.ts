@@ -1,6 +1,5 @@
 import { chatEndpoints } from '@keel/core';
-import { authenticateUser } from '../http/authenticate';
-import { defineRoute, parseInput, type Route } from '../http/route';
+import { defineRoute, type Route } from '../http/route';
 import {
   listConversations,
   listMessages,
@@ -16,10 +15,7 @@ import { streamReply } from './streamReply';
 const createReplyRoute: Route = {
   method: chatEndpoints.createReply.method,
   path: chatEndpoints.createReply.path,
-  async handle({ services, request, response }) {
-    const { userId } = await authenticateUser(services, request);
-    await streamReply(services, userId, parseInput(chatEndpoints.createReply, request), response);
-  },
+  handle: streamReply,
 };
 
 export const chatRoutes: Route[] = [

@@ -1,15 +1,14 @@
-import { hasErrorCode, type Message, type ReplyEvent, type ReplyFailure } from '@keel/core';
+import type { Message, ReplyEvent } from '@keel/core';
 import { generateArtifactReply } from '../artifacts/generateArtifactReply';
 import { generateMediaReply } from '../media/generateMediaReply';
 import { describeError } from '../services/describeError';
-import { ModelError } from '../services/model/modelProvider';
 import type { Services } from '../services/services';
 import { generateWebReply } from '../web/generateWebReply';
 import { buildModelMessages } from './context/modelContext';
 import type { UserData } from './context/userData';
 import { generateTextReply } from './generateTextReply';
-import { hasMediaTool, type Intent } from './records';
-import type { ReplyContext, ReplyOutcome } from './replyGenerator';
+import { hasMediaTool, isStreaming, type Intent } from './records';
+import { getReplyFailure, type ReplyContext, type ReplyOutcome } from './replyGenerator';
 import { holdLease } from './replyLease';
 import { settleReply } from './settleReply';
 import type { StartedReply } from './startReply';
@@ -37,7 +36,7 @@ export async function runReply(
       message: reply,
       prompt: records.userMessage.text,
       toolRequest,
-      revisedArtifactId: intent.type === 'revise_artifact' ? intent.artifactId : null,
+      revisedArtifact: records.revisedArtifact,
       modelMessages: hasMediaTool(reply)
         ? []
         : await buildModelMessages(services, user, reply, records),
@@ -51,16 +50,12 @@ export async function runReply(
     outcome = await generateReply(context, intent, records.userData);
   } catch (error) {
     services.logger.error('Reply generation failed', { ...target, ...describeError(error) });
-    outcome = { status: 'failed', failure: classifyError(error), content: { text } };
+    outcome = { status: 'failed', failure: getReplyFailure(error), content: { text } };
   } finally {
     lease.release();
   }
-  await settleReply(services, { ...target, dueDrift }, outcome);
-}
-
-function classifyError(error: unknown): ReplyFailure {
-  if (error instanceof ModelError) return error.failure;
-  return hasErrorCode(error, 'storage_unavailable') ? 'storage_failed' : 'interrupted';
+  // A repeated commit must not queue the media job of a `pending` reply a second time.
+  await settleReply(services, { ...target, dueDrift, shouldSettle: isStreaming }, outcome);
 }
 
 function generateReply(

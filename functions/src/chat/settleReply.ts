@@ -1,5 +1,6 @@
 import { LIMITS, type Message, type ReplyFailure } from '@keel/core';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import { retry } from 'es-toolkit';
+import { GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import { refundCredits } from '../credits/ledger';
 import { getUserReference } from '../database/collections';
 import { readVersioned, runOptimisticWrite } from '../database/optimisticWrite';
@@ -27,6 +28,8 @@ export interface ReplyTarget {
 interface Settlement extends ReplyTarget {
   /** Drift that the reply raises if it completes. Defaults to the stored value. */
   dueDrift?: Message['driftingGoals'];
+  /** Checked against the reply as the commit finds it. By default any running reply is settled. */
+  shouldSettle?(reply: StoredReply): boolean;
 }
 
 /** Failures that a user can cause at will, each of which costs the operator a provider call. */
@@ -38,19 +41,42 @@ const PROVOKED_FAILURES: (ReplyFailure | null)[] = [
   'stopped',
 ];
 
+/** Transient errors of a commit that the Firestore client does not retry by itself. */
+const TRANSIENT_STATUSES: unknown[] = [
+  GrpcStatus.CANCELLED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.INTERNAL,
+  GrpcStatus.UNKNOWN,
+];
+const TRANSIENT_RETRY_COUNT = 4;
+const TRANSIENT_RETRY_DELAY_MS = 500;
+
 /**
  * Stores the outcome of a `streaming` or `pending` reply together with its refund and follow-up
  * jobs. Returns false, and writes nothing, if the reply is already settled or cannot be delivered.
  */
 export function settleReply(
   services: Services,
-  { userId, messageId, dueDrift }: Settlement,
+  settlement: Settlement,
+  outcome: ReplyOutcome,
+): Promise<boolean> {
+  // The outcome exists only in memory, so giving up would discard what the provider generated.
+  return retry(() => commitOutcome(services, settlement, outcome), {
+    retries: TRANSIENT_RETRY_COUNT,
+    delay: TRANSIENT_RETRY_DELAY_MS,
+    shouldRetry: (error) => TRANSIENT_STATUSES.includes((error as { code?: unknown }).code),
+  });
+}
+
+function commitOutcome(
+  services: Services,
+  { userId, messageId, dueDrift, shouldSettle = isRunning }: Settlement,
   outcome: ReplyOutcome,
 ): Promise<boolean> {
   const { firestore } = services;
   return runOptimisticWrite(firestore, async (batch) => {
     const reply = await readReply(services, userId, messageId);
-    if (!reply || !isRunning(reply.record)) return false;
+    if (!reply || !shouldSettle(reply.record)) return false;
     const { conversationId, replacesMessageId, turn, tool, reservation } = reply.record;
     const [user, conversation, turnReplies] = await Promise.all([
       readVersioned(getUserReference(firestore, userId)),

@@ -28,29 +28,20 @@ export interface StartedReply extends TurnRecords {
   getContextRecords(): Promise<ContextRecords>;
 }
 
-/**
- * Reserves the credits and stores the messages of `request` in one commit. Returns null if the
- * request id was already accepted. A thrown `ApiError` means that nothing was stored.
- */
-export async function startReply(
+/** Reserves the credits and stores the messages of `request` in one commit, or stores nothing. */
+export function startReply(
   services: Services,
   userId: string,
   request: ReplyRequest,
-): Promise<StartedReply | null> {
+): Promise<StartedReply> {
   // Reading the context in parallel with the commit saves a round trip. It is wasted if the commit
   // fails, so only the first attempt does it. `runReply` awaits the promise and handles its error.
   const prefetchContext = once((reply: StartedReply) => void reply.getContextRecords().catch(noop));
-  try {
-    return await runOptimisticWrite(services.firestore, async (batch) => {
-      const startedReply = await addTurn(services, batch, userId, request);
-      prefetchContext(startedReply);
-      return startedReply;
-    });
-  } catch (error) {
-    // The first of two requests with one id can fail the second in any check, the balance included.
-    if (error instanceof ApiError && (await isAccepted(services, userId, request))) return null;
-    throw error;
-  }
+  return runOptimisticWrite(services.firestore, async (batch) => {
+    const startedReply = await addTurn(services, batch, userId, request);
+    prefetchContext(startedReply);
+    return startedReply;
+  });
 }
 
 async function addTurn(
@@ -67,11 +58,11 @@ async function addTurn(
     readVersioned(getUserReference(firestore, userId)),
     readConversation(services, userId, request),
     planTurn(services, userId, request),
-    isAccepted(services, userId, request),
+    isRequestAccepted(services, userId, request),
     messages.doc(requestId).get(),
   ]);
   if (!user || user.record.deletedAt) {
-    throw new ApiError('account_deleted', `User ${userId} is being deleted`);
+    throw new ApiError('account_deleted', `User ${userId} is missing or being deleted`);
   }
   if (isRepeated || existingMessage.exists) {
     throw new ApiError('conflict', `requestId: ${requestId} is already in use`);
@@ -109,7 +100,7 @@ async function addTurn(
   return { ...turn, credits, getContextRecords: once(() => readContextRecords(services, turn)) };
 }
 
-async function isAccepted(
+export async function isRequestAccepted(
   { firestore }: Services,
   userId: string,
   { requestId }: ReplyRequest,

@@ -1,21 +1,37 @@
-import { hasErrorCode, type ReplyRequest, type ReplyState } from '@keel/core';
+import {
+  ApiError,
+  chatEndpoints,
+  hasErrorCode,
+  type ReplyRequest,
+  type ReplyState,
+} from '@keel/core';
 import type { Response } from 'express';
+import { authenticateUser, verifyIdToken } from '../http/authenticate';
+import { parseInput, type RouteContext } from '../http/route';
 import type { Services } from '../services/services';
 import { streamEvents } from './eventStream';
-import { requireMessage } from './records';
+import { getConversationCollection, requireMessage } from './records';
 import { readBalance, readReplyState, refreshReplyState } from './replyState';
 import { runReply } from './runReply';
-import { startReply, type StartedReply } from './startReply';
+import { isRequestAccepted, startReply, type StartedReply } from './startReply';
 
-/** Answers `request` with server-sent events. A blocked request throws before the first one. */
-export async function streamReply(
-  services: Services,
-  userId: string,
-  request: ReplyRequest,
-  response: Response,
-): Promise<void> {
-  const startedReply = await startReply(services, userId, request);
-  if (!startedReply) return replayReply(services, userId, request, response);
+/** Answers `createReply` with server-sent events. A blocked request throws before the first one. */
+export async function streamReply({ services, request, response }: RouteContext): Promise<void> {
+  // `startReply` checks the User together with its other reads, which saves a round trip.
+  const { uid: userId } = await verifyIdToken(services, request);
+  const replyRequest = parseInput(chatEndpoints.createReply, request);
+  let startedReply: StartedReply;
+  try {
+    startedReply = await startReply(services, userId, replyRequest);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    // A missing or deleted User is the cause to report, whichever check failed first.
+    await authenticateUser(services, request);
+    // The first of two requests with one id can fail the second in any check, the balance included.
+    if (!(await isRequestAccepted(services, userId, replyRequest))) throw error;
+    return replayReply(services, userId, replyRequest, response);
+  }
+
   const { conversation, reply, userMessage, credits } = startedReply;
   await streamEvents(response, async (sendEvent) => {
     sendEvent({ type: 'started', conversation, message: reply, userMessage, credits });
@@ -52,9 +68,11 @@ async function readFinalState(
     return await readReplyState(services, { userId, messageId: reply.id });
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
-    // The conversation was deleted during the reply, which fails and refunds it.
+    // Another request deleted the conversation, or failed the reply and replaced it.
+    const reference = getConversationCollection(services.firestore, userId).doc(conversation.id);
+    const deletedAt = services.clock.now().toISOString();
     return {
-      conversation: { ...conversation, deletedAt: services.clock.now().toISOString() },
+      conversation: (await reference.get()).data() ?? { ...conversation, deletedAt },
       message: { ...reply, status: 'failed', failure: 'stopped', creditsCharged: 0 },
       credits: await readBalance(services, userId),
     };

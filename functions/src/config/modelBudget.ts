@@ -15,6 +15,8 @@ export const MODEL_BUDGET = parseConfig(
     attachmentCharacterCount: countSchema,
     /** Size of images and scanned PDFs. */
     attachmentByteCount: countSchema,
+    /** The latest artifact of a conversation. One under revision is always sent whole. */
+    artifactCharacterCount: countSchema,
     /** The reason of the goal attached to a conversation is always sent whole. */
     goalReasonCharacterCount: countSchema,
     textOutputTokenCount: countSchema,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, type FileLink } from '@keel/core';
 import { addMilliseconds, addMinutes } from 'date-fns';
 import type { WriteBatch } from 'firebase-admin/firestore';
+import { runOptimisticWrite } from '../database/optimisticWrite';
 import { enqueueJob, getJobReference, type JobTarget } from '../jobs/job';
 import { describeError } from '../services/describeError';
 import { getStoragePrefix, MEDIA_URL_LIFETIME_MS } from '../services/mediaStore';
@@ -34,26 +35,31 @@ export async function storeFile(
 ): Promise<boolean> {
   const storageKey = `${getStoragePrefix(userId)}files/${randomUUID()}`;
   const jobReference = getJobReference(services, getDeletionTarget(userId, storageKey));
-  const scheduleDeletion = (delayMinutes: number) => {
-    const batch = services.firestore.batch();
-    enqueueFileDeletion(services, batch, userId, storageKey);
-    const runAt = addMinutes(services.clock.now(), delayMinutes).toISOString();
-    return batch.update(jobReference, { runAt }).commit();
-  };
+  const formatRunAt = (delayMinutes: number): string =>
+    addMinutes(services.clock.now(), delayMinutes).toISOString();
+  // If the response to a commit is lost, `commitRecord` returns false although the file is retained.
+  // Only the job's existence proves that no record refers to the file.
+  const expediteDeletion = (): Promise<void> =>
+    runOptimisticWrite(services.firestore, async (batch) => {
+      if ((await jobReference.get()).exists) batch.update(jobReference, { runAt: formatRunAt(0) });
+    });
 
-  await scheduleDeletion(UNREFERENCED_FILE_LIFETIME_MINUTES);
+  const batch = services.firestore.batch();
+  enqueueFileDeletion(services, batch, userId, storageKey);
+  batch.update(jobReference, { runAt: formatRunAt(UNREFERENCED_FILE_LIFETIME_MINUTES) });
+  await batch.commit();
   try {
     await callMediaStore(services, () => services.mediaStore.put(storageKey, bytes, mimeType));
   } catch (error) {
     // The upload may have succeeded although its response was lost.
-    await scheduleDeletion(0);
+    await expediteDeletion();
     throw error;
   }
   const isRetained = await commitRecord({
     storageKey,
-    retain: (batch) => void batch.delete(jobReference),
+    retain: (recordBatch) => void recordBatch.delete(jobReference),
   });
-  if (!isRetained) await scheduleDeletion(0);
+  if (!isRetained) await expediteDeletion();
   return isRetained;
 }
 

@@ -1,9 +1,9 @@
-import { calculateAudioCost, hasErrorCode, mediaAssetSchema, type ReplyFailure } from '@keel/core';
+import { calculateAudioCost, mediaAssetSchema, type ReplyFailure } from '@keel/core';
+import { getReplyFailure } from '../chat/replyGenerator';
 import { settleReply } from '../chat/settleReply';
 import { CREDIT_COSTS } from '../config/creditCosts';
 import { readVersioned, runOptimisticWrite } from '../database/optimisticWrite';
 import { describeError } from '../services/describeError';
-import { ModelError } from '../services/model/modelProvider';
 import type { Services } from '../services/services';
 import { storeFile } from './files';
 import type { GeneratedMedia } from './generateAudio';
@@ -71,7 +71,7 @@ export async function failMedia(
     },
   );
   if (isSettled) return;
-  // Editing a message or deleting a conversation settles the reply and leaves the asset pending.
+  // Deleting a conversation settles the reply and leaves the asset pending.
   await runOptimisticWrite(firestore, async (batch) => {
     const current = await readVersioned(reference);
     if (current?.record.deadlineAt) batch.update(reference, changes, current.precondition);
@@ -83,11 +83,8 @@ export function failMediaWithError(pendingMedia: PendingMedia, error: unknown): 
   const { services, userId, asset } = pendingMedia;
   const fields = { userId, assetId: asset.id, kind: asset.kind, ...describeError(error) };
   services.logger.warn('Media generation failed', fields);
-  if (error instanceof ModelError) {
-    return failMedia(pendingMedia, error.failure, error.failure === 'refused' ? error.message : '');
-  }
-  const isStorageError = hasErrorCode(error, 'storage_unavailable');
-  return failMedia(pendingMedia, isStorageError ? 'storage_failed' : 'interrupted');
+  const failure = getReplyFailure(error);
+  return failMedia(pendingMedia, failure, failure === 'refused' ? (error as Error).message : '');
 }
 
 /** Audio rounds up like its price, so that 30.1 s, which costs two units, is not shown as 0:30. */

@@ -4,7 +4,11 @@ import { startReply } from '@keel/functions/chat/startReply';
 import { subHours } from 'date-fns';
 import type { Behavior, RecordedRequest } from '../../../fakes/model/behavior';
 import type { SignedInClient } from '../../../functions/accounts';
-import { buildReplyRequest, type MessageOptions } from '../../../functions/apiClient';
+import {
+  buildReplyRequest,
+  type ApiClient,
+  type MessageOptions,
+} from '../../../functions/apiClient';
 import { buildGoal, buildTask, seedGoals } from '../../goalFixtures';
 import type { TestServer } from '../../testServer';
 
@@ -44,7 +48,7 @@ export function parseUserData({ text }: RecordedRequest) {
 /** Starts a reply that pauses after `replyText` until `release` is called. */
 export async function startHeldReply(
   server: TestServer,
-  client: SignedInClient,
+  client: ApiClient,
   { replyText = 'First', ...options }: MessageOptions & { replyText?: string } = {},
 ) {
   const behavior = { text: replyText, hold: true, textAfterHold: ' and last' };

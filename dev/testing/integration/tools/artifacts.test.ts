@@ -126,6 +126,31 @@ describe('artifact versions', () => {
   });
 });
 
+describe('a follow-up message', () => {
+  async function captureFollowUp({ conversationId }: Message): Promise<string> {
+    const text = crypto.randomUUID();
+    await user.send({ conversationId, text });
+    return (await server.model.waitForRequest('text', text)).text;
+  }
+
+  it('sends the model the content of the latest artifact only', async () => {
+    await scriptOutput('First content');
+    await scriptOutput('Second content');
+    const reply = await reviseArtifact(await createArtifact());
+
+    expect((await captureFollowUp(reply)).match(/\w+ content$/gm)).toEqual(['Second content']);
+  });
+
+  it('sends the first 60,000 characters of the artifact, in a tag that holds its id', async () => {
+    await scriptOutput('é'.repeat(60_001));
+    const reply = await createArtifact();
+
+    expect(await captureFollowUp(reply)).toContain(
+      `<artifact_${reply.id}>\n${'é'.repeat(59_999)}…\n</artifact_${reply.id}>`,
+    );
+  });
+});
+
 describe('getArtifact', () => {
   it('refuses a private artifact after 24 hours, before it is deleted', async () => {
     const reply = await createArtifact('document', PRIVATE_CONVERSATION);

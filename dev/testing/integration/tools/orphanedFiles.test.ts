@@ -98,6 +98,20 @@ describe('stored files', () => {
     expect(await user.listFiles()).toEqual([]);
   });
 
+  it('keeps a file whose record was committed although the response was lost', async () => {
+    const file = { bytes: Buffer.from('Notes'), mimeType: 'text/plain' };
+    await storeFile(server.services, user.client.userId, file, async ({ retain }) => {
+      const batch = server.firestore.batch();
+      retain(batch);
+      await batch.commit();
+      return false;
+    });
+
+    await server.runJobs();
+
+    expect(await user.listFiles()).toHaveLength(1);
+  });
+
   it('retries the deletion of a conversation’s files until the media store recovers', async () => {
     const reply = await user.generateMedia();
     await server.media.addFault({ prefix: user.storagePrefix, fail: true });

@@ -1,3 +1,6 @@
+import type { Artifact } from '@keel/core';
+import { createReferencePart, createRevisionPart } from '../../artifacts/artifactContext';
+import { readArtifact } from '../../artifacts/readArtifact';
 import { loadAttachmentParts } from '../../attachments/loadAttachmentParts';
 import { MODEL_BUDGET } from '../../config/modelBudget';
 import type { StoredUser } from '../../database/collections';
@@ -6,6 +9,7 @@ import type { ModelContentPart, ModelMessage } from '../../services/model/modelP
 import type { Services } from '../../services/services';
 import {
   getMessageCollection,
+  hasMediaTool,
   requireMessage,
   type ConversationState,
   type StoredMessage,
@@ -21,7 +25,8 @@ import { readUserData, type UserData } from './userData';
 export interface ContextRecords {
   userMessage: StoredMessage;
   /** The message that "Turn into tasks" was chosen on, unless it has been replaced since. */
-  sourceMessage: StoredMessage | null;
+  sourceMessage: StoredMessage | undefined;
+  revisedArtifact: Artifact | undefined;
   history: StoredMessage[];
   userData: UserData;
 }
@@ -40,57 +45,77 @@ export async function readContextRecords(
   { user, conversation, reply, userMessage: newUserMessage }: ContextRequest,
 ): Promise<ContextRecords> {
   const { conversationId, turn } = reply;
-  const messages = getMessageCollection(services.firestore, user.authId);
-  const location = { userId: user.authId, conversationId };
-  const [userMessage, source, history, userData] = await Promise.all([
-    newUserMessage ?? requireMessage(services, location, turn.userMessageId),
-    turn.intent.type === 'extract_tasks'
-      ? readVersioned(messages.doc(turn.intent.sourceMessageId))
-      : null,
-    readHistory(services, user.authId, reply),
+  const { intent } = turn;
+  const userId = user.authId;
+  const messages = getMessageCollection(services.firestore, userId);
+  const [userMessage, source, revisedArtifact, history, userData] = await Promise.all([
+    newUserMessage ?? requireMessage(services, { userId, conversationId }, turn.userMessageId),
+    intent.type === 'extract_tasks' ? readVersioned(messages.doc(intent.sourceMessageId)) : null,
+    intent.type === 'revise_artifact'
+      ? readArtifact(services, userId, intent.artifactId)
+      : undefined,
+    hasMediaTool(reply) ? [] : readHistory(services, userId, reply),
     readUserData(services, user, conversation, turn),
   ]);
-  return { userMessage, sourceMessage: source?.record ?? null, history, userData };
+  return { userMessage, sourceMessage: source?.record, revisedArtifact, history, userData };
 }
 
+/** Takes one more parallel round trip if the messages have attachments or an artifact. */
 export async function buildModelMessages(
   services: Services,
   user: StoredUser,
   reply: StoredReply,
-  { userMessage, sourceMessage, history, userData }: ContextRecords,
+  records: ContextRecords,
 ): Promise<ModelMessage[]> {
+  const { userMessage, sourceMessage, history, userData } = records;
   const text = sourceMessage
     ? `${EXTRACT_TASKS_PREFIX}\n${describeMessage(sourceMessage)}`
     : userMessage.text;
-  const entries = [
-    { ...userMessage, text },
-    ...fitHistory(history, MODEL_BUDGET.historyCharacterCount - text.length),
-  ];
+  const entries = fitHistory(history, MODEL_BUDGET.historyCharacterCount - text.length);
+  const [attachmentParts, artifactParts] = await Promise.all([
+    loadAttachmentParts(
+      services,
+      user.authId,
+      [userMessage, ...entries].flatMap(({ attachments }) => attachments),
+      {
+        maxCharacters: MODEL_BUDGET.attachmentCharacterCount,
+        maxBytes: MODEL_BUDGET.attachmentByteCount,
+      },
+    ),
+    loadArtifactParts(services, user.authId, records),
+  ]);
+  const getAttachmentParts = ({ attachments }: HistoryEntry): ModelContentPart[] =>
+    attachments.flatMap(({ id }) => attachmentParts.get(id) ?? []);
+
   // The output of the other tools is a file, which must not contain the pushback.
   const isConversational = ['none', 'thinking', 'web'].includes(reply.tool);
-  const systemMessage = buildSystemMessage({
-    persona: reply.persona,
-    userData: isConversational ? userData : { ...userData, dueDrift: [] },
-    timeZone: user.timeZone,
-  });
-  const attachmentParts = await loadAttachmentParts(
-    services,
-    user.authId,
-    entries.flatMap(({ attachments }) => attachments),
-    {
-      maxCharacters: MODEL_BUDGET.attachmentCharacterCount,
-      maxBytes: MODEL_BUDGET.attachmentByteCount,
-    },
-  );
-  const messages = entries.map((entry) => toModelMessage(entry, attachmentParts));
-  return [systemMessage, ...messages.toReversed()];
+  return [
+    buildSystemMessage({
+      persona: reply.persona,
+      userData: isConversational ? userData : { ...userData, dueDrift: [] },
+      timeZone: user.timeZone,
+    }),
+    ...entries.toReversed().map((entry) => toModelMessage(entry, getAttachmentParts(entry))),
+    toModelMessage({ role: 'user', text }, [...artifactParts, ...getAttachmentParts(userMessage)]),
+  ];
+}
+
+/** Returns the artifact under revision, or else the latest one in the history, if any. */
+async function loadArtifactParts(
+  services: Services,
+  userId: string,
+  { revisedArtifact, history }: ContextRecords,
+): Promise<ModelContentPart[]> {
+  if (revisedArtifact) return [createRevisionPart(revisedArtifact)];
+  const summary = history.find(({ artifact }) => artifact)?.artifact;
+  const latestArtifact = summary && (await readArtifact(services, userId, summary.id));
+  return latestArtifact ? [createReferencePart(latestArtifact)] : [];
 }
 
 function toModelMessage(
-  { role, text, attachments }: HistoryEntry,
-  attachmentParts: Map<string, ModelContentPart>,
+  { role, text }: Pick<HistoryEntry, 'role' | 'text'>,
+  parts: ModelContentPart[],
 ): ModelMessage {
-  if (role === 'assistant' || attachments.length === 0) return { role, content: text };
-  const parts = attachments.flatMap(({ id }) => attachmentParts.get(id) ?? []);
+  if (role === 'assistant' || parts.length === 0) return { role, content: text };
   return { role, content: text ? [...parts, { type: 'text', text }] : parts };
 }
