@@ -30,6 +30,7 @@ export async function startTestServer(options: Omit<LocalApiOptions, 'firestoreP
 
   return {
     ...api,
+    firestoreProjectId,
     firestore: services.firestore,
     model: createFakeModelClient(fakesUrl),
     media: createFakeMediaStoreClient(fakesUrl),
