@@ -95,6 +95,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   thumbnail: {
     width: 112,
     height: 112,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },

@@ -1,7 +1,7 @@
 import type { MediaAsset } from '@keel/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, radii, useTheme } from '../../../theme';
 import { Card } from '../../Card';
 import { Icon } from '../../Icon';
