@@ -2,6 +2,7 @@ import {
   ApiError,
   compareByPosition,
   getLastProgressAt,
+  isActiveGoal,
   isGoalEdit,
   isOpenTask,
   mutationSchema,
@@ -23,6 +24,9 @@ import {
   type MergedGoal,
   type StoredTask,
 } from './records';
+
+/** Keeps a commit and its index entries below Firestore's 10 MiB. */
+const MAX_ACTIONABLE_UPDATE_COUNT = 2_000;
 
 interface MutationResult {
   /** The current state of every existing record that the mutations name. */
@@ -58,14 +62,20 @@ export async function applyMutations(
     const goals = await Promise.all(
       [...batch.goals.values()].map((goal) => deriveGoalFields(context, goal, stored, tasks)),
     );
+    const affectedTasks = await readTasksOfToggledGoals(context, goals, stored);
 
+    for (const task of affectedTasks) {
+      const reference = getTaskCollection(firestore, userId).doc(task.id);
+      transaction.update(reference, { isActionable: isActionableTask(task, batch) });
+    }
     for (const goal of goals.filter((goal) => !isEqual(goal, stored.goals.get(goal.id)))) {
       const reference = getGoalCollection(firestore, userId).doc(goal.id);
       transaction.set(reference, { ...goal, ...stampCommitTime() });
     }
     for (const task of tasks.filter((task) => task !== stored.tasks.get(task.id))) {
       const reference = getTaskCollection(firestore, userId).doc(task.id);
-      transaction.set(reference, { ...task, ...stampCommitTime() });
+      const isActionable = isActionableTask(task, batch);
+      transaction.set(reference, { ...task, isActionable, ...stampCommitTime() });
     }
     // Always writing this document serialises a user's syncs, so their commit times are ordered.
     transaction.set(getUsageReference(firestore, userId), batch.usage);
@@ -145,4 +155,26 @@ async function deriveGoalFields(
     nextTask: nextTask ? pick(nextTask, ['id', 'title', 'dueDate']) : null,
     lastProgressAt: getLastProgressAt(goal.activatedAt, tasks),
   };
+}
+
+function isActionableTask(task: Task, { goals }: BatchRecords): boolean {
+  return isOpenTask(task) && (task.goalId === null || isActiveGoal(goals.get(task.goalId)));
+}
+
+/** Reads the stored open tasks of the goals that the batch activates or deactivates. */
+async function readTasksOfToggledGoals(
+  { firestore, userId, transaction }: TransactionContext,
+  goals: Goal[],
+  stored: BatchRecords,
+): Promise<Task[]> {
+  const toggledGoals = goals.filter(
+    (goal) =>
+      stored.goals.has(goal.id) && isActiveGoal(goal) !== isActiveGoal(stored.goals.get(goal.id)),
+  );
+  const openTasks = selectOpenTasks(getTaskCollection(firestore, userId)).orderBy('position');
+  const snapshots = await Promise.all(
+    toggledGoals.map(({ id }) => transaction.get(openTasks.where('goalId', '==', id))),
+  );
+  const documents = snapshots.flatMap(({ docs }) => docs).slice(0, MAX_ACTIONABLE_UPDATE_COUNT);
+  return documents.map((document) => document.data());
 }

@@ -66,6 +66,7 @@ export async function readGoalContext(
 ): Promise<GoalContext> {
   const { userId, now, timeZone } = options;
   const today = toCalendarDate(now, timeZone);
+  const tasks = getTaskCollection(firestore, userId);
   const [{ docs }, taskLists] = await Promise.all([
     getGoalCollection(firestore, userId)
       .where('deletedAt', '==', null)
@@ -73,10 +74,11 @@ export async function readGoalContext(
       .orderBy('createdAt')
       .limit(LIMITS.activeGoals)
       .get(),
-    readTaskLists(getTaskCollection(firestore, userId), today),
+    readTaskLists(tasks, tasks.where('isActionable', '==', true), today),
   ]);
   const goals = docs.map((document) => getGoalFacts(document.data(), options));
   const activeGoalIds = new Set(goals.map((goal) => goal.id));
+  // A goal with thousands of open tasks can keep some with an outdated `isActionable`.
   const isCurrentTask = ({ goalId }: Task): boolean => !goalId || activeGoalIds.has(goalId);
   return {
     today,
@@ -96,9 +98,10 @@ export async function readAttachedGoalContext(
 ): Promise<GoalContext> {
   const { userId, goalId, now, timeZone } = options;
   const today = toCalendarDate(now, timeZone);
+  const tasks = getTaskCollection(firestore, userId).where('goalId', '==', goalId);
   const [goalSnapshot, taskLists] = await Promise.all([
     getGoalCollection(firestore, userId).doc(goalId).get(),
-    readTaskLists(getTaskCollection(firestore, userId).where('goalId', '==', goalId), today),
+    readTaskLists(tasks, selectOpenTasks(tasks), today),
   ]);
   const goal = goalSnapshot.data();
   if (!goal || goal.deletedAt) {
@@ -113,8 +116,12 @@ export async function readAttachedGoalContext(
   };
 }
 
-async function readTaskLists(tasks: Query<StoredTask>, today: string): Promise<TaskLists> {
-  const open = selectOpenTasks(tasks);
+/** Reads the completions from `tasks`, and every other list from `open`. */
+async function readTaskLists(
+  tasks: Query<StoredTask>,
+  open: Query<StoredTask>,
+  today: string,
+): Promise<TaskLists> {
   const [overdueTasks, upcomingTasks, undatedTasks, postponedTasks, recentCompletions] =
     await Promise.all([
       readTasks(open.where('dueDate', '<', today).orderBy('dueDate', 'desc'), READ_LIMITS.overdue),

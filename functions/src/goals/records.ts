@@ -19,7 +19,11 @@ export interface TaskSummary {
 export type MergedGoal = Goal & EditHistory & TaskSummary;
 export type MergedTask = Task & EditHistory;
 export type StoredGoal = MergedGoal & Committed;
-export type StoredTask = MergedTask & Committed;
+
+export interface StoredTask extends MergedTask, Committed {
+  /** Open, and without a goal or in an active one. Stored so that a query can filter on it. */
+  isActionable: boolean;
+}
 
 export function getGoalCollection(
   firestore: Firestore,

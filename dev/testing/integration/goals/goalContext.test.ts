@@ -125,6 +125,35 @@ describe('readGoalContext', () => {
     });
   });
 
+  it.each([
+    ['dropped', { status: 'dropped' }],
+    ['deleted', { deletedAt: now.toISOString() }],
+  ])('finds an overdue task behind 10 of a goal that is then %s', async (_change, fields) => {
+    const goal = buildGoal();
+    const tasks = [
+      buildTask({ title: 'Current', dueDate: '2021-03-01' }),
+      ...range(10).map(() => buildTask({ goalId: goal.id, dueDate: '2021-03-09' })),
+    ];
+    const client = await createClient({ goals: [goal], tasks });
+
+    await syncGoals(client, [buildGoalUpdate(goal.id, fields)]);
+
+    expect(getTitles((await readContext(client)).overdueTasks)).toEqual(['Current']);
+  });
+
+  it('lists the open tasks of a reactivated goal', async () => {
+    const goal = buildGoal({ status: 'dropped' });
+    const tasks = ['Open', 'Done'].map((title) => buildTask({ goalId: goal.id, title }));
+    const client = await createClient({ goals: [goal], tasks });
+
+    await syncGoals(client, [
+      buildGoalUpdate(goal.id, { status: 'active' }),
+      buildTaskUpdate(tasks[1].id, { completedAt: now.toISOString() }),
+    ]);
+
+    expect(getTitles((await readContext(client)).openTasks)).toEqual(['Open']);
+  });
+
   it('reads a bounded number of tasks', async () => {
     const tasks = range(30).flatMap(() => [buildTask(), buildTask({ done: true })]);
 
