@@ -1,6 +1,7 @@
 import { getServerCollection } from '../database/collections';
 import type { MaintenanceTask } from '../jobs/job';
 import type { Services } from '../services/services';
+import { deleteAbandonedAppleTokens } from './appleTokens';
 
 const MAX_DELETIONS_PER_RUN = 5_000;
 
@@ -32,4 +33,5 @@ function deleteExpiredRateCounters(services: Services): Promise<void> {
 export const authMaintenanceTasks: MaintenanceTask[] = [
   deleteExpiredSignInCodes,
   deleteExpiredRateCounters,
+  deleteAbandonedAppleTokens,
 ];

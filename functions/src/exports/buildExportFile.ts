@@ -16,9 +16,10 @@ import {
   type User,
 } from '@keel/core';
 import { groupBy, sortBy } from 'es-toolkit';
-import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getUserCollection, type UserCollectionName } from '../database/collections';
+import { iteratePages } from '../database/iteratePages';
 import type { FileCollectionName } from './downloadRoute';
 
 const EXPORT_FORMAT_VERSION = 1;
@@ -109,14 +110,10 @@ async function readExportableRecords<Item>(
   schema: z.ZodType<Item>,
 ): Promise<Item[]> {
   const records: Item[] = [];
-  const firstPage = collection.orderBy(FieldPath.documentId()).limit(READ_PAGE_SIZE);
-  let page = firstPage;
-  while (true) {
-    const { docs } = await page.get();
-    for (const record of docs.map((document) => document.data())) {
+  for await (const documents of iteratePages(collection, READ_PAGE_SIZE)) {
+    for (const record of documents.map((document) => document.data())) {
       if (!record.private && !record.deletedAt) records.push(schema.parse(record));
     }
-    if (docs.length < READ_PAGE_SIZE) return records;
-    page = firstPage.startAfter(docs.at(-1));
   }
+  return records;
 }
