@@ -1,7 +1,11 @@
+import { createPrivateKey } from 'node:crypto';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { parseConfig } from './parseConfig';
 
-const requiredString = z.string({ error: 'missing' });
+const requiredString = z.string({
+  error: ({ input }) => (input === undefined ? 'missing' : 'expected a string'),
+});
 const requiredUrl = requiredString.pipe(z.url({ protocol: /^https?$/ }));
 const optionalUrl = requiredUrl.optional();
 
@@ -15,7 +19,7 @@ const environmentSchema = z
     HASH_KEY: requiredString.min(32),
 
     SMTP_HOST: requiredString,
-    SMTP_PORT: z.coerce.number().int().positive().default(465),
+    SMTP_PORT: z.coerce.number().int().min(1).max(65_535).default(465),
     SMTP_USER: requiredString,
     SMTP_PASSWORD: requiredString,
     MAIL_FROM: requiredString,
@@ -25,7 +29,10 @@ const environmentSchema = z
     APPLE_CLIENT_ID: z.string().optional(),
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_KEY_ID: z.string().optional(),
-    APPLE_PRIVATE_KEY: z.string().optional(),
+    APPLE_PRIVATE_KEY: z
+      .string()
+      .refine(isPrivateKey, 'expected the text of a .p8 file')
+      .optional(),
 
     CHECKOUT_URL_IOS: optionalUrl,
     CHECKOUT_URL_ANDROID: optionalUrl,
@@ -48,4 +55,9 @@ export type Environment = z.infer<typeof environmentSchema>;
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
   const definedVariables = Object.entries(variables).filter(([, value]) => value);
   return parseConfig('the environment', environmentSchema, Object.fromEntries(definedVariables));
+}
+
+function isPrivateKey(pem: string): boolean {
+  const [error] = attempt(() => createPrivateKey(pem));
+  return error === null;
 }
