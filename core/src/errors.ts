@@ -22,7 +22,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   active_goal_limit: 409,
   open_task_limit: 409,
   pinned_memory_limit: 409,
-  link_expired: 410,
   request_too_large: 413,
   attachment_too_large: 413,
   rate_limited: 429,

@@ -1,7 +1,17 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+/** Lower-cased, because UUIDs are case-insensitive and Firestore document ids are not. */
+export const idSchema = z.uuid().toLowerCase();
+
+/** With the `u` flag, this range matches no half of a complete pair. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+/** Trimmed user text. Half of an emoji, which UTF-8 cannot encode, becomes U+FFFD. */
+export const textSchema = z
+  .string()
+  .overwrite((text) => text.replace(LONE_SURROGATE, '\uFFFD'))
+  .trim();
 
 /** UTC instant with millisecond precision, so that string order equals time order. */
 export const instantSchema = z.iso.datetime({ precision: 3 });

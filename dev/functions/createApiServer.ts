@@ -11,6 +11,8 @@ export function createApiServer(services: Services): Express {
   };
   return express()
     .use(express.json(parserOptions))
+    .use(express.text(parserOptions))
     .use(express.urlencoded({ ...parserOptions, extended: true }))
+    .use(express.raw({ ...parserOptions, type: '*/*' }))
     .use(createApi(services));
 }

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { personaKeySchema } from '../chat/persona';
 import { defineEndpoint } from '../endpoint';
 import { LIMITS } from '../limits';
-import { emptySchema, timeZoneSchema } from '../primitives';
+import { emptySchema, textSchema, timeZoneSchema } from '../primitives';
 import { appConfigSchema } from './appConfig';
 import { userSchema } from './user';
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .max(LIMITS.displayNameLength, `Keep your name to ${LIMITS.displayNameLength} characters.`);
+export const displayNameSchema = textSchema.max(
+  LIMITS.displayNameLength,
+  `Keep your name to ${LIMITS.displayNameLength} characters.`,
+);
 
 export const accountEndpoints = {
   getAppConfig: defineEndpoint({

@@ -21,8 +21,8 @@ export const authEndpoints = {
     method: 'POST',
     path: '/auth/google/token',
     request: z.strictObject({
-      code: z.string().min(1).max(2_048),
-      codeVerifier: z.string().min(43).max(128),
+      code: z.string().regex(/^[ -~]{1,2048}$/, 'Expected an RFC 6749 authorization code'),
+      codeVerifier: z.string().regex(/^[\w.~-]{43,128}$/, 'Expected an RFC 7636 code verifier'),
     }),
     response: z.object({ idToken: z.string() }),
   }),

@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint';
 import { LIMITS } from '../limits';
-import { createPageSchema, emptySchema, idSchema, pageCursorSchema } from '../primitives';
+import {
+  createPageSchema,
+  emptySchema,
+  idSchema,
+  pageCursorSchema,
+  textSchema,
+} from '../primitives';
 import { proposalStatusSchema } from './proposal';
 import { conversationSchema, messageSchema } from './records';
 import { replyEventSchema, replyRequestSchema, replyStateSchema } from './reply';
 
-export const conversationTitleSchema = z
-  .string()
-  .trim()
+export const conversationTitleSchema = textSchema
   .min(1, 'Give the chat a name.')
   .max(
     LIMITS.conversationTitleLength,

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { deriveId, idSchema } from '../primitives';
+import { deriveId, idSchema, textSchema } from '../primitives';
 import { toolRequestSchema } from '../tools/toolRequest';
 import { personaKeySchema } from './persona';
 import { conversationSchema, messageSchema } from './records';
 
-export const messageTextSchema = z
-  .string()
-  .trim()
-  .max(LIMITS.messageLength, 'A message can hold up to 100,000 characters.');
+export const messageTextSchema = textSchema.max(
+  LIMITS.messageLength,
+  'A message can hold up to 100,000 characters.',
+);
 
 export const replyActionSchema = z.discriminatedUnion('type', [
   z

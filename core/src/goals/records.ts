@@ -1,28 +1,30 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { calendarDateSchema, idSchema, instantSchema, timeOfDaySchema } from '../primitives';
+import {
+  calendarDateSchema,
+  idSchema,
+  instantSchema,
+  textSchema,
+  timeOfDaySchema,
+} from '../primitives';
 
-export const goalTitleSchema = z
-  .string()
-  .trim()
+export const goalTitleSchema = textSchema
   .min(1, 'Give your goal a name.')
   .max(LIMITS.goalTitleLength, `Keep the name to ${LIMITS.goalTitleLength} characters.`);
 
-export const goalReasonSchema = z
-  .string()
-  .trim()
-  .max(LIMITS.goalReasonLength, 'Keep the reason to 2,000 characters.');
+export const goalReasonSchema = textSchema.max(
+  LIMITS.goalReasonLength,
+  'Keep the reason to 2,000 characters.',
+);
 
-export const taskTitleSchema = z
-  .string()
-  .trim()
+export const taskTitleSchema = textSchema
   .min(1, 'Give your task a name.')
   .max(LIMITS.taskTitleLength, `Keep the task to ${LIMITS.taskTitleLength} characters.`);
 
-export const contextNoteSchema = z
-  .string()
-  .trim()
-  .max(LIMITS.contextNoteLength, `Keep the note to ${LIMITS.contextNoteLength} characters.`);
+export const contextNoteSchema = textSchema.max(
+  LIMITS.contextNoteLength,
+  `Keep the note to ${LIMITS.contextNoteLength} characters.`,
+);
 
 export const goalStatusSchema = z.enum(['active', 'done', 'dropped']);
 export type GoalStatus = z.infer<typeof goalStatusSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, instantSchema } from '../primitives';
+import { idSchema, instantSchema, textSchema } from '../primitives';
 
 export const memoryKindSchema = z.enum(['goal', 'project', 'preference', 'fact']);
 export type MemoryKind = z.infer<typeof memoryKindSchema>;
@@ -8,9 +8,7 @@ export type MemoryKind = z.infer<typeof memoryKindSchema>;
 /** The fields of a MemoryItem that the user can edit. */
 export const memoryContentSchema = z.strictObject({
   kind: memoryKindSchema,
-  text: z
-    .string()
-    .trim()
+  text: textSchema
     .min(1, 'Write what Keel should remember.')
     .max(LIMITS.memoryTextLength, `Keep it to ${LIMITS.memoryTextLength} characters.`),
 });

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { defineEndpoint } from '../endpoint';
-import { createPageSchema, emptySchema, idSchema, pageCursorSchema } from '../primitives';
+import {
+  createPageSchema,
+  emptySchema,
+  idSchema,
+  pageCursorSchema,
+  textSchema,
+} from '../primitives';
 import {
   artifactSchema,
   artifactSummarySchema,
@@ -48,8 +54,8 @@ export const attachmentEndpoints = {
     path: '/attachments/:attachmentId',
     request: z.strictObject({
       attachmentId: idSchema,
-      fileName: z.string().trim().min(1).max(255),
-      base64Content: z.string(),
+      fileName: textSchema.min(1).max(255),
+      base64Content: z.string().regex(/^[A-Za-z0-9+/=\r\n]*$/, 'Expected base64'),
     }),
     response: attachmentSchema,
   }),

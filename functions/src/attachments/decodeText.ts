@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 
 const DETECTION_SAMPLE_BYTES = 64 * 1024;
+const CONTROL_CHARACTER = /(?!\s)\p{Cc}/u;
 
 /** Decodes a text file in the encoding that it was saved in, or returns null for binary content. */
 export async function decodeText(bytes: Buffer): Promise<string | null> {
@@ -9,7 +10,10 @@ export async function decodeText(bytes: Buffer): Promise<string | null> {
   const encoding = isUtf8(bytes) ? 'UTF-8' : detect(getDetectionSample(bytes));
   if (!encoding || !iconv.encodingExists(encoding)) return null;
   const text = iconv.decode(bytes, encoding);
-  return text.includes('\0') ? null : text;
+  if (!text.includes('\0')) return text;
+  // Fixed-width exports pad text with NUL; binary content has other control bytes too.
+  const unpaddedText = text.replaceAll('\0', '');
+  return encoding === 'UTF-8' && !CONTROL_CHARACTER.test(unpaddedText) ? unpaddedText : null;
 }
 
 /** Returns the bytes around the first one that is not ASCII, since ASCII fits every encoding. */

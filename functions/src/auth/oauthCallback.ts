@@ -1,8 +1,7 @@
-import { ApiError, OAUTH_CALLBACK_PATH, OAUTH_RETURN_URL } from '@keel/core';
+import { OAUTH_CALLBACK_PATH, OAUTH_RETURN_URL } from '@keel/core';
 import type { Response } from 'express';
 import { z } from 'zod';
-import { formatIssues } from '../config/parseConfig';
-import type { Route } from '../http/route';
+import { parseRequestFields, type Route } from '../http/route';
 import { describeError } from '../services/describeError';
 import { storeAppleToken } from './appleTokens';
 import { getClientNetwork } from './clientNetwork';
@@ -23,7 +22,7 @@ export const googleCallbackRoute: Route = {
   method: 'GET',
   path: OAUTH_CALLBACK_PATH,
   async handle({ request, response }) {
-    redirectToApp(response, parseCallback(googleCallbackSchema, request.query));
+    redirectToApp(response, parseRequestFields(googleCallbackSchema, request.query));
   },
 };
 
@@ -31,7 +30,7 @@ export const appleCallbackRoute: Route = {
   method: 'POST',
   path: OAUTH_CALLBACK_PATH,
   async handle({ services, request, response }) {
-    const { code, ...parameters } = parseCallback(appleCallbackSchema, request.body);
+    const { code, ...parameters } = parseRequestFields(appleCallbackSchema, request.body);
     try {
       if (code) {
         const subject = getClientNetwork(request);
@@ -46,12 +45,6 @@ export const appleCallbackRoute: Route = {
     }
   },
 };
-
-function parseCallback<Fields>(schema: z.ZodType<Fields>, fields: unknown): Fields {
-  const result = schema.safeParse(fields ?? {});
-  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error));
-  return result.data;
-}
 
 function redirectToApp(response: Response, parameters: Record<string, string>): void {
   response.redirect(303, `${OAUTH_RETURN_URL}?${new URLSearchParams(parameters)}`);

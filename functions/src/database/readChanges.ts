@@ -19,7 +19,10 @@ export function stampCommitTime(): { committedAt: FieldValue } {
   return { committedAt: FieldValue.serverTimestamp() };
 }
 
-/** Reads the records of `query` that were committed after `cursor`, in commit order. */
+/**
+ * Reads the records of `query` that were committed after `cursor`. A server timestamp is the time
+ * of the commit request, so the feed has no gaps only where the writes to `query` never overlap.
+ */
 export async function readChanges<StoredRecord extends Committed>(
   query: Query<StoredRecord>,
   { cursor, pageSize }: { cursor: string | undefined; pageSize: number },
@@ -39,8 +42,11 @@ function formatCursor({ seconds, nanoseconds }: Timestamp, documentId: string): 
   return `${seconds}.${nanoseconds}_${documentId}`;
 }
 
-export function parseChangeCursor(cursor: string): [committedAt: Timestamp, documentId: string] {
+export function parseChangeCursor(
+  cursor: string,
+  fieldName = 'cursor',
+): [committedAt: Timestamp, documentId: string] {
   const [, seconds, nanoseconds, documentId] = CURSOR_PATTERN.exec(cursor) ?? [];
-  if (!documentId) throw new ApiError('invalid_request', 'cursor: not a change cursor');
+  if (!documentId) throw new ApiError('invalid_request', `${fieldName}: not a change cursor`);
   return [new Timestamp(Number(seconds), Number(nanoseconds)), documentId];
 }

@@ -1,5 +1,5 @@
 import { goalEndpoints } from '@keel/core';
-import { compact, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { parseChangeCursor, readChanges } from '../database/readChanges';
 import { defineRoute, type Route } from '../http/route';
 import { applyMutations } from './applyMutations';
@@ -12,7 +12,9 @@ export const goalRoutes: Route[] = [
     const { firestore, clock } = services;
     const { mutations, cursors } = input;
     // An invalid cursor must fail the request before anything is written.
-    for (const cursor of compact([cursors.goals, cursors.tasks])) parseChangeCursor(cursor);
+    for (const [name, cursor] of Object.entries(cursors)) {
+      if (cursor) parseChangeCursor(cursor, `cursors.${name}`);
+    }
     const result = await applyMutations(firestore, { userId, mutations, now: clock.now() });
     const [goalChanges, taskChanges] = await Promise.all([
       readChanges(getGoalCollection(firestore, userId), {

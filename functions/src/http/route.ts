@@ -1,9 +1,14 @@
 import { ApiError, hasRequestBody, type Endpoint } from '@keel/core';
+import { isPlainObject } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { formatIssues } from '../config/parseConfig';
 import type { Services } from '../services/services';
+import { truncateText } from '../truncateText';
 import { authenticateUser, type Caller } from './authenticate';
+
+/** Validation messages quote unknown keys, whose number and length the caller controls. */
+const MAX_ERROR_MESSAGE_LENGTH = 1_000;
 
 export interface RouteContext {
   services: Services;
@@ -47,8 +52,10 @@ export function parseInput<Input extends z.ZodType>(
   endpoint: Endpoint<Input>,
   request: Request,
 ): z.output<Input> {
-  const fields: unknown = hasRequestBody(endpoint) ? request.body : request.query;
-  return parseRequestFields(endpoint.request, { ...(fields as object), ...request.params });
+  const fields: unknown = hasRequestBody(endpoint) ? (request.body ?? {}) : request.query;
+  // The runtime passes other content types as a string or Buffer, which would spread byte by byte.
+  if (!isPlainObject(fields)) throw new ApiError('invalid_request', 'body: expected a JSON object');
+  return parseRequestFields(endpoint.request, { ...fields, ...request.params });
 }
 
 /** Parses `fields`, or throws `invalid_request` with the name of each invalid field. */
@@ -57,8 +64,9 @@ export function parseRequestFields<Schema extends z.ZodType>(
   fields: unknown,
 ): z.output<Schema> {
   const result = schema.safeParse(fields);
-  if (!result.success) throw new ApiError('invalid_request', formatIssues(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  const message = truncateText(formatIssues(result.error), MAX_ERROR_MESSAGE_LENGTH);
+  throw new ApiError('invalid_request', message);
 }
 
 function defineJsonRoute(

@@ -2,7 +2,7 @@ import { ApiError, LIMITS, type MemoryContent, type MemoryItem } from '@keel/cor
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { getUserReference } from '../database/collections';
 import type { Services } from '../services/services';
-import { buildTextFields, getMemoryItems, type StoredMemoryItem } from './records';
+import { buildTextFields, getMemoryItemCollection, type StoredMemoryItem } from './records';
 
 type ContentInput = MemoryContent & { itemId: string };
 
@@ -22,7 +22,7 @@ export async function createMemoryItem(
     sourceConversationId: null,
     updatedAt: clock.now().toISOString(),
   };
-  await getMemoryItems(firestore, userId).doc(itemId).set(item);
+  await getMemoryItemCollection(firestore, userId).doc(itemId).set(item);
   return item;
 }
 
@@ -31,7 +31,7 @@ export function updateMemoryItem(
   userId: string,
   { itemId, kind, text }: ContentInput,
 ): Promise<MemoryItem> {
-  const reference = getMemoryItems(firestore, userId).doc(itemId);
+  const reference = getMemoryItemCollection(firestore, userId).doc(itemId);
   return firestore.runTransaction(async (transaction) => {
     const previousItem = requireMemoryItem(await transaction.get(reference));
     const item: StoredMemoryItem = {
@@ -52,7 +52,7 @@ export function setMemoryItemPinned(
   userId: string,
   { itemId, pinned }: { itemId: string; pinned: boolean },
 ): Promise<MemoryItem> {
-  const collection = getMemoryItems(firestore, userId);
+  const collection = getMemoryItemCollection(firestore, userId);
   return firestore.runTransaction(async (transaction) => {
     const item = requireMemoryItem(await transaction.get(collection.doc(itemId)));
     if (pinned && !item.pinned) {
@@ -71,7 +71,7 @@ export async function deleteMemoryItem(
   userId: string,
   itemId: string,
 ): Promise<void> {
-  const reference = getMemoryItems(services.firestore, userId).doc(itemId);
+  const reference = getMemoryItemCollection(services.firestore, userId).doc(itemId);
   requireMemoryItem(await reference.get());
   await blockPendingExtractions(services, userId);
   await reference.delete();
@@ -79,7 +79,7 @@ export async function deleteMemoryItem(
 
 export async function deleteAllMemoryItems(services: Services, userId: string): Promise<void> {
   await blockPendingExtractions(services, userId);
-  await services.firestore.recursiveDelete(getMemoryItems(services.firestore, userId));
+  await services.firestore.recursiveDelete(getMemoryItemCollection(services.firestore, userId));
 }
 
 /** Excludes every message sent so far from extraction, which could restore a deleted item. */

@@ -13,7 +13,7 @@ import { truncateText } from '../truncateText';
 import { buildExtractionRequest, MAX_EXTRACTED_ITEM_COUNT } from './extractionRequest';
 import { readMemoryContext } from './memoryContext';
 import { planMemoryWrites, type MemoryCandidate } from './planMemoryWrites';
-import { createFingerprint, getMemoryItems, type StoredMemoryItem } from './records';
+import { createFingerprint, getMemoryItemCollection, type StoredMemoryItem } from './records';
 
 type DocumentReader = <Data>(reference: DocumentReference<Data>) => Promise<DocumentSnapshot<Data>>;
 
@@ -35,7 +35,7 @@ export const extractMemoryJob: JobHandler = {
       if (currentMessage?.text !== message.text) return;
       const storedItems = await readMatchingItems(services, transaction, job.userId, candidates);
       for (const item of planMemoryWrites(candidates, storedItems, message)) {
-        transaction.set(getMemoryItems(firestore, job.userId).doc(item.id), item);
+        transaction.set(getMemoryItemCollection(firestore, job.userId).doc(item.id), item);
       }
       transaction.update(getMessageCollection(firestore, job.userId).doc(message.id), {
         memoryFingerprint: createFingerprint(message.text),
@@ -97,7 +97,7 @@ async function readMatchingItems(
   userId: string,
   candidates: readonly MemoryCandidate[],
 ): Promise<StoredMemoryItem[]> {
-  const collection = getMemoryItems(firestore, userId);
+  const collection = getMemoryItemCollection(firestore, userId);
   const filters = candidates.flatMap(({ text, attribute, relatedItemId }) =>
     Object.entries({ fingerprint: createFingerprint(text), attribute, id: relatedItemId }),
   );

@@ -3,7 +3,7 @@ import { compact, orderBy, uniq } from 'es-toolkit';
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 import { getConversationCollection } from '../chat/records';
 import { readPage } from '../database/readPage';
-import { getMemoryItems, type StoredMemoryItem } from './records';
+import { getMemoryItemCollection, type StoredMemoryItem } from './records';
 import { parseSearchQuery } from './searchTerms';
 
 const PAGE_SIZE = 30;
@@ -14,7 +14,7 @@ export async function listMemoryItems(
   cursor: string | undefined,
 ): Promise<Page<ListedMemoryItem>> {
   const readItems = (pinned: boolean, pageSize: number): Promise<Page<MemoryItem>> =>
-    readPage(getMemoryItems(firestore, userId).where('pinned', '==', pinned), {
+    readPage(getMemoryItemCollection(firestore, userId).where('pinned', '==', pinned), {
       orderBy: 'updatedAt',
       cursor,
       pageSize,
@@ -39,7 +39,7 @@ export async function searchMemoryItems(
   const terms = parseSearchQuery(query);
   if (terms.length === 0) return { items: [], nextCursor: null };
 
-  let matches: Query<StoredMemoryItem> = getMemoryItems(firestore, userId);
+  let matches: Query<StoredMemoryItem> = getMemoryItemCollection(firestore, userId);
   for (const term of terms) matches = matches.where(new FieldPath('searchTerms', term), '==', true);
   if (cursor) matches = matches.orderBy(FieldPath.documentId()).startAfter(cursor);
   const { docs } = await matches.limit(PAGE_SIZE + 1).get();

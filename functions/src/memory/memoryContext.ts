@@ -1,6 +1,6 @@
 import { LIMITS, type MemoryItem } from '@keel/core';
 import type { Services } from '../services/services';
-import { getMemoryItems } from './records';
+import { getMemoryItemCollection } from './records';
 
 const RECENT_ITEM_COUNT = 30;
 
@@ -12,7 +12,7 @@ export async function readMemoryContext(
   userId: string,
 ): Promise<MemoryContextItem[]> {
   const readItems = async (pinned: boolean, limit: number): Promise<MemoryContextItem[]> => {
-    const { docs } = await getMemoryItems(firestore, userId)
+    const { docs } = await getMemoryItemCollection(firestore, userId)
       .where('pinned', '==', pinned)
       .orderBy('updatedAt', 'desc')
       .limit(limit)

@@ -12,7 +12,7 @@ export interface StoredMemoryItem extends MemoryItem {
   attribute: MemoryAttribute | null;
 }
 
-export function getMemoryItems(
+export function getMemoryItemCollection(
   firestore: Firestore,
   userId: string,
 ): CollectionReference<StoredMemoryItem> {

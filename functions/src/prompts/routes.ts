@@ -7,13 +7,16 @@ import { derivePromptTitle } from './derivePromptTitle';
 
 const PAGE_SIZE = 20;
 
-function getSavedPrompts(firestore: Firestore, userId: string): CollectionReference<SavedPrompt> {
+function getSavedPromptCollection(
+  firestore: Firestore,
+  userId: string,
+): CollectionReference<SavedPrompt> {
   return getUserCollection(firestore, userId, 'savedPrompts');
 }
 
 export const promptRoutes: Route[] = [
   defineRoute(promptEndpoints.listSavedPrompts, ({ services, userId, input }) =>
-    readPage(getSavedPrompts(services.firestore, userId), {
+    readPage(getSavedPromptCollection(services.firestore, userId), {
       orderBy: 'createdAt',
       cursor: input.cursor,
       pageSize: PAGE_SIZE,
@@ -21,7 +24,7 @@ export const promptRoutes: Route[] = [
   ),
 
   defineRoute(promptEndpoints.savePrompt, async ({ services, userId, input }) => {
-    const reference = getSavedPrompts(services.firestore, userId).doc(input.promptId);
+    const reference = getSavedPromptCollection(services.firestore, userId).doc(input.promptId);
     const previousPrompt = (await reference.get()).data();
     const prompt: SavedPrompt = {
       id: input.promptId,
@@ -34,7 +37,7 @@ export const promptRoutes: Route[] = [
   }),
 
   defineRoute(promptEndpoints.deleteSavedPrompt, async ({ services, userId, input }) => {
-    const { exists, ref } = await getSavedPrompts(services.firestore, userId)
+    const { exists, ref } = await getSavedPromptCollection(services.firestore, userId)
       .doc(input.promptId)
       .get();
     if (!exists) throw new ApiError('not_found', `promptId: no saved prompt ${input.promptId}`);

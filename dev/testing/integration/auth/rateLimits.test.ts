@@ -67,8 +67,8 @@ describe('rate limits', () => {
     });
   });
 
-  it('refuses the 21st new account from one IP in a day', async () => {
-    for (let index = 0; index < 20; index++) await createUserFrom('192.0.2.1');
+  it('refuses the 21st new account from one IP in a day, whatever it claims to forward', async () => {
+    for (let index = 0; index < 20; index++) await createUserFrom(`198.51.100.${index}, 192.0.2.1`);
 
     await expect(createUserFrom('192.0.2.1')).rejects.toMatchObject({ code: 'rate_limited' });
   });

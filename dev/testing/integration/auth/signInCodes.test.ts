@@ -24,6 +24,12 @@ describe('requesting a code', () => {
     expect([unknown.status, await unknown.text()]).toEqual([200, '{}']);
   });
 
+  it('sends different codes', async () => {
+    const requests = await Promise.all(range(3).map(() => requestCode(server)));
+
+    expect(new Set(requests.map(({ code }) => code)).size).toBeGreaterThan(1);
+  });
+
   it('stores neither the code nor the address', async () => {
     const { email, code } = await requestCode(server);
 

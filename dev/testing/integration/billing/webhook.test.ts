@@ -48,8 +48,9 @@ describe('billing webhook', () => {
     const client = await server.createSignedInClient();
     const event = buildEvent(client);
 
-    await Promise.all([1, 2, 3].map(() => sendBillingEvent(server.url, event)));
+    const responses = await Promise.all([1, 2, 3].map(() => sendBillingEvent(server.url, event)));
 
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
     expect(await client.getBalance()).toBe(5_500);
   });
 
@@ -131,6 +132,16 @@ describe('billing webhook', () => {
     await sendBillingEvent(server.url, renewal);
 
     expect(await getUser(client)).toMatchObject({ plan: 'pro', credits: 5_500 });
+  });
+
+  it('grants nothing for a period that ended before its event arrived', async () => {
+    const client = await server.createSignedInClient();
+    const event = buildEvent(client);
+    server.clock.set(event.periodEnd);
+
+    await sendBillingEvent(server.url, event);
+
+    expect(await getUser(client)).toMatchObject({ plan: 'free', credits: 500 });
   });
 
   it('keeps a new subscription when an earlier one ends', async () => {

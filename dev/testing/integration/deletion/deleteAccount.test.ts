@@ -9,9 +9,9 @@ import { startTestServer } from '../../testServer';
 
 const server = await startTestServer();
 
-const NO_REMAINS = { hasUser: false, collections: [], jobCount: 0, storageKeys: [], authUsers: [] };
+const NO_DATA = { hasUser: false, collections: [], jobCount: 0, storageKeys: [], authUsers: [] };
 
-async function findRemains({ userId }) {
+async function readRemainingData({ userId }) {
   const userReference = server.firestore.doc(`users/${userId}`);
   return {
     hasUser: (await userReference.get()).exists,
@@ -49,7 +49,7 @@ describe('account deletion', () => {
     await deleteAccount(client);
     await runFinalPass();
 
-    expect(await findRemains(client)).toEqual(NO_REMAINS);
+    expect(await readRemainingData(client)).toEqual(NO_DATA);
   });
 
   it('removes a file whose upload completes after the first pass', async () => {
@@ -65,7 +65,7 @@ describe('account deletion', () => {
     await mediaJob;
     await runFinalPass();
 
-    expect(await findRemains(client)).toEqual(NO_REMAINS);
+    expect(await readRemainingData(client)).toEqual(NO_DATA);
   });
 
   it('is not undone by a reply that finishes afterwards', async () => {
@@ -79,7 +79,7 @@ describe('account deletion', () => {
     await server.model.release(text);
     await reply;
 
-    expect(await findRemains(client)).toEqual({ ...NO_REMAINS, jobCount: 1 });
+    expect(await readRemainingData(client)).toEqual({ ...NO_DATA, jobCount: 1 });
   });
 
   it('rejects the user’s token before the job has run', async () => {
@@ -119,7 +119,7 @@ describe('account deletion', () => {
     await server.media.clearFaults(prefix);
     await runFinalPass();
 
-    expect(await findRemains(client)).toEqual(NO_REMAINS);
+    expect(await readRemainingData(client)).toEqual(NO_DATA);
   });
 
   it('leaves another user’s account alone', async () => {
@@ -143,6 +143,6 @@ describe('account deletion', () => {
 
     await deleteAccount(client);
 
-    expect((await findRemains(client)).hasUser).toBe(false);
+    expect((await readRemainingData(client)).hasUser).toBe(false);
   });
 });

@@ -3,11 +3,12 @@ import { accountEndpoints, chatEndpoints, memoryEndpoints } from '@keel/core';
 import { getUserReference } from '@keel/functions/database/collections';
 import type { Extraction } from '@keel/functions/memory/extractionRequest';
 import { extractMemoryJob } from '@keel/functions/memory/extractMemoryJob';
-import { getMemoryItems } from '@keel/functions/memory/records';
+import { getMemoryItemCollection } from '@keel/functions/memory/records';
 import { describe, expect, it } from 'vitest';
 import type { SignedInClient } from '../../../functions/accounts';
 import type { MessageOptions } from '../../../functions/apiClient';
 import { startTestServer } from '../../testServer';
+import { ToolUser } from '../tools/toolUser';
 import { listItems, listTexts, seedItems } from './memoryFixtures';
 
 const server = await startTestServer();
@@ -104,6 +105,18 @@ describe('new items', () => {
     const requests = await getExtractionRequests(marker);
     expect(requests).toHaveLength(1);
     expect(requests[0]?.text).not.toContain('yacht');
+  });
+
+  it('sends the model nothing from an attachment', async () => {
+    const client = await server.createSignedInClient();
+    const { id } = await new ToolUser(server, client).upload('I own a yacht.', 'yacht.txt');
+    const { marker, runJob } = await sendStatement(client, [], { attachmentIds: [id] });
+
+    await runJob();
+
+    expect(await getExtractionRequests(marker)).toMatchObject([
+      { text: expect.not.stringContaining('yacht') },
+    ]);
   });
 
   it('keeps the reply and its charge when extraction fails', async () => {
@@ -306,6 +319,6 @@ describe('exclusions', () => {
       },
     });
 
-    expect((await getMemoryItems(server.firestore, client.userId).get()).size).toBe(0);
+    expect((await getMemoryItemCollection(server.firestore, client.userId).get()).size).toBe(0);
   });
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { memoryEndpoints } from '@keel/core';
 import {
   buildTextFields,
-  getMemoryItems,
+  getMemoryItemCollection,
   type StoredMemoryItem,
 } from '@keel/functions/memory/records';
 import { range } from 'es-toolkit';
@@ -36,7 +36,7 @@ export async function seedItems(
   for (const number of range(1, count + 1)) {
     clock.advance({ seconds: 1 });
     const id = randomUUID();
-    batch.set(getMemoryItems(firestore, userId).doc(id), {
+    batch.set(getMemoryItemCollection(firestore, userId).doc(id), {
       id,
       kind: 'fact',
       ...buildTextFields(`Note ${number}`),

@@ -11,6 +11,7 @@ describe('text files', () => {
   it.each([
     ['UTF-8', Buffer.from(TEXT)],
     ['UTF-8 with a BOM', Buffer.from(`\uFEFF${TEXT}`)],
+    ['UTF-8 padded with NUL', Buffer.from(`${TEXT}\0\0`)],
     ['UTF-16LE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${TEXT}`, 'utf16le').swap16()],
     [
