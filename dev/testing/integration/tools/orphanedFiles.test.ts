@@ -117,6 +117,7 @@ describe('stored files', () => {
     await server.media.addFault({ prefix: user.storagePrefix, fail: true });
     await user.deleteConversation(reply);
     await server.runJobs();
+    await server.runJobs();
 
     await server.media.clearFaults(user.storagePrefix);
     server.clock.advance({ minutes: 1 });
