@@ -44,7 +44,8 @@ export type ReplyOutcome =
   | (OutcomeBase & { status: 'done'; cost?: number })
   /** A media job owns the reply and settles it later. The conversation accepts new messages. */
   | (OutcomeBase & { status: 'pending' })
-  | (OutcomeBase & { status: 'failed'; failure: ReplyFailure });
+  /** `isProvoked` counts the refund as caused by the user, although `failure` usually is not. */
+  | (OutcomeBase & { status: 'failed'; failure: ReplyFailure; isProvoked?: true });
 
 /** Produces the reply for one tool. A thrown error fails the reply and refunds it. */
 export type ReplyGenerator = (context: ReplyContext) => Promise<ReplyOutcome>;

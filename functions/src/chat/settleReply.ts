@@ -33,7 +33,7 @@ interface Settlement extends ReplyTarget {
 }
 
 /** Failures that a user can cause at will, each of which costs the operator a provider call. */
-const PROVOKED_FAILURES: (ReplyFailure | null)[] = [
+const PROVOKED_FAILURES: ReplyFailure[] = [
   'refused',
   'no_sources',
   'artifact_incomplete',
@@ -105,7 +105,9 @@ function commitOutcome(
 
     const amount = reservation.amount - settledReply.creditsCharged;
     if (amount > 0) {
-      const isProvoked = PROVOKED_FAILURES.includes(settledReply.failure);
+      const isProvoked =
+        outcome.status === 'failed' &&
+        (outcome.isProvoked ?? PROVOKED_FAILURES.includes(outcome.failure));
       refundCredits(services, batch, user, { messageId, tool, amount, reservation, isProvoked });
     }
     for (const replacedReply of turnReplies.filter((message) => !isRunning(message))) {

@@ -20,7 +20,8 @@ export function getTextOutcome(
   }
   if (text.trim() === '') {
     const failure = finishReason === 'aborted' ? 'stopped' : 'interrupted';
-    return { status: 'failed', failure, content: {} };
+    // A user can ask for an empty answer, and still read the reasoning that precedes it.
+    return { status: 'failed', failure, isProvoked: true, content: {} };
   }
   const truncation = TRUNCATION_BY_FINISH_REASON[finishReason];
   return { status: 'done', content: { ...content, text, truncation } };

@@ -184,6 +184,7 @@ describe('a blocked request', () => {
   it.each([
     ['an unconfigured tool', { toolRequest: { tool: 'video' } }, 'tool_unavailable'],
     ['100,001 characters', { text: 'a'.repeat(100_001) }, 'invalid_request'],
+    ['five attachments', { attachmentIds: Array(5).fill(randomUUID()) }, 'invalid_request'],
     ['blank text', { text: ' \n' }, 'invalid_request'],
     ['an unknown conversation', { newConversation: undefined }, 'not_found'],
     ['an unknown goal', { newConversation: { private: false, goalId: randomUUID() } }, 'not_found'],

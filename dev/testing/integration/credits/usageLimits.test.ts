@@ -1,7 +1,9 @@
+import { chatEndpoints } from '@keel/core';
 import { getUserReference } from '@keel/functions/database/collections';
 import { describe, expect, it } from 'vitest';
+import type { Behavior } from '../../../fakes/model/behavior';
 import { startTestServer } from '../../testServer';
-import { sendScripted } from '../chat/chatFixtures';
+import { sendScripted, startHeldReply } from '../chat/chatFixtures';
 
 const server = await startTestServer();
 
@@ -40,6 +42,28 @@ describe('30 provoked refunds a day', () => {
 
     expect(credits).toBe(500);
     expect(await server.model.getRequests('text', text)).toHaveLength(1);
+  });
+
+  it.each([
+    ['a search without a source', 'web', { sources: [] }, { tool: 'web' }],
+    ['reasoning without an answer', 'text', { reasoning: 'It is 42.' }, { tool: 'thinking' }],
+    ['a cut-off artifact', 'text', { ending: 'length' }, { tool: 'artifact', kind: 'code' }],
+  ] as const)('counts %s', async (_name, kind, behavior, toolRequest) => {
+    const client = await createClientWith29('recentRefundTimes');
+    const text = crypto.randomUUID();
+    await server.model.script(kind, text, behavior as Behavior);
+    await client.sendMessage({ text, toolRequest });
+
+    await expect(client.sendMessage()).rejects.toMatchObject({ code: 'refund_limit' });
+  });
+
+  it('counts a Stop before any text', async () => {
+    const client = await createClientWith29('recentRefundTimes');
+    const reply = await startHeldReply(server, client, { replyText: '' });
+    await client.call(chatEndpoints.stopReply, { messageId: reply.messageId });
+    await reply.waitUntilFinished();
+
+    await expect(client.sendMessage()).rejects.toMatchObject({ code: 'refund_limit' });
   });
 
   it('does not count a failure of the provider', async () => {
