@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { addMinutes } from 'date-fns';
 import type { SignedInClient } from '../../functions/accounts';
 import { ApiClient } from '../../functions/apiClient';
 import { startHeldReply } from '../integration/chat/chatFixtures';
@@ -14,7 +15,9 @@ export async function killProcessMidReply(
   { idToken }: SignedInClient,
 ): Promise<void> {
   const { firestoreProjectId, fakesUrl, clock } = server;
-  const subprocess = fork(ENTRY_PATH, [firestoreProjectId, fakesUrl, clock.now().toISOString()], {
+  // Parallel operations advance the test's clock, which must not expire the lease before the kill.
+  const processTime = addMinutes(clock.now(), 1).toISOString();
+  const subprocess = fork(ENTRY_PATH, [firestoreProjectId, fakesUrl, processTime], {
     execArgv: ['--import', 'tsx'],
   });
   const exit = once(subprocess, 'exit');
