@@ -15,6 +15,7 @@ import { failReplyIfLeaseExpired } from './replyLease';
 const CONVERSATION_PAGE_SIZE = 30;
 const MESSAGE_PAGE_SIZE = 30;
 const TITLE_CHANGE_PAGE_SIZE = 500;
+const TITLE_CHANGE_OVERLAP_MS = 5_000;
 
 export async function listConversations(
   { firestore, clock }: Services,
@@ -37,6 +38,7 @@ export function listTitleChanges(
   return readChanges(getConversationCollection(firestore, userId).where('private', '==', false), {
     cursor,
     pageSize: TITLE_CHANGE_PAGE_SIZE,
+    overlapMs: TITLE_CHANGE_OVERLAP_MS,
   });
 }
 

@@ -8,9 +8,19 @@ export interface Committed {
 
 export interface Changes<StoredRecord> {
   items: StoredRecord[];
-  /** Position after the last returned record; unchanged when there is none. */
+  /** Start of the next read; unchanged when no record is returned. */
   cursor: string | undefined;
   hasMore: boolean;
+}
+
+interface ChangeOptions {
+  cursor: string | undefined;
+  pageSize: number;
+  /**
+   * A server timestamp is taken when a commit starts, so of two parallel writes the earlier one can
+   * become visible later. The next read repeats this much time; 0 suits writes that never overlap.
+   */
+  overlapMs: number;
 }
 
 const CURSOR_PATTERN = /^(\d{1,11})\.(\d{1,9})_([0-9a-f-]{36})$/i;
@@ -19,23 +29,24 @@ export function stampCommitTime(): { committedAt: FieldValue } {
   return { committedAt: FieldValue.serverTimestamp() };
 }
 
-/**
- * Reads the records of `query` that were committed after `cursor`. A server timestamp is the time
- * of the commit request, so the feed has no gaps only where the writes to `query` never overlap.
- */
+/** Reads the records of `query` that were committed after `cursor`, in commit order. */
 export async function readChanges<StoredRecord extends Committed>(
   query: Query<StoredRecord>,
-  { cursor, pageSize }: { cursor: string | undefined; pageSize: number },
+  { cursor, pageSize, overlapMs }: ChangeOptions,
 ): Promise<Changes<StoredRecord>> {
   const orderedQuery = query.orderBy('committedAt').orderBy(FieldPath.documentId());
   const pageQuery = cursor ? orderedQuery.startAfter(...parseChangeCursor(cursor)) : orderedQuery;
-  const { docs } = await pageQuery.limit(pageSize).get();
+  const { docs, readTime } = await pageQuery.limit(pageSize).get();
+  const items = docs.map((document) => document.data());
+  const hasMore = docs.length === pageSize;
   const lastDocument = docs.at(-1);
-  return {
-    items: docs.map((document) => document.data()),
-    cursor: lastDocument ? formatCursor(lastDocument.data().committedAt, lastDocument.id) : cursor,
-    hasMore: docs.length === pageSize,
-  };
+  if (!lastDocument) return { items, cursor, hasMore };
+
+  const { committedAt } = lastDocument.data();
+  const overlapStart = Timestamp.fromMillis(readTime.toMillis() - overlapMs);
+  const isInOverlap = !hasMore && overlapMs > 0 && committedAt > overlapStart;
+  const nextCursor = formatCursor(isInOverlap ? overlapStart : committedAt, lastDocument.id);
+  return { items, cursor: nextCursor, hasMore };
 }
 
 function formatCursor({ seconds, nanoseconds }: Timestamp, documentId: string): string {

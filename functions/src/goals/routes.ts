@@ -5,7 +5,8 @@ import { defineRoute, type Route } from '../http/route';
 import { applyMutations } from './applyMutations';
 import { getGoalCollection, getTaskCollection } from './records';
 
-const PAGE_SIZE = 500;
+/** `applyMutations` serialises the writes of one user. */
+const FEED_OPTIONS = { pageSize: 500, overlapMs: 0 };
 
 export const goalRoutes: Route[] = [
   defineRoute(goalEndpoints.syncGoals, async ({ services, userId, input }) => {
@@ -19,11 +20,11 @@ export const goalRoutes: Route[] = [
     const [goalChanges, taskChanges] = await Promise.all([
       readChanges(getGoalCollection(firestore, userId), {
         cursor: cursors.goals,
-        pageSize: PAGE_SIZE,
+        ...FEED_OPTIONS,
       }),
       readChanges(getTaskCollection(firestore, userId), {
         cursor: cursors.tasks,
-        pageSize: PAGE_SIZE,
+        ...FEED_OPTIONS,
       }),
     ]);
     return {

@@ -102,11 +102,15 @@ const REPLY_CASES = [
     ({ id }) => ({ type: 'edit', messageId: deriveUserMessageId(id), text: 'Hi' }),
     { ownedField: 'messageId', textFields: ['action.text'] },
   ),
-  defineActionCase('extract_tasks', ({ id }, { goalId }) => ({
-    type: 'extract_tasks',
-    messageId: id,
-    goalId,
-  })),
+  defineActionCase(
+    'extract_tasks',
+    ({ id }, { goalId }) => ({
+      type: 'extract_tasks',
+      messageId: id,
+      goalId,
+    }),
+    { ownedField: 'goalId' },
+  ),
   defineActionCase('split_task', (_reply, task) => ({ type: 'split_task', ...task }), {
     ownedField: 'goalId',
   }),

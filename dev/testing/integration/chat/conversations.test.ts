@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { chatEndpoints } from '@keel/core';
-import { getMessageCollection, getReportCollection } from '@keel/functions/chat/records';
+import {
+  getConversationCollection,
+  getMessageCollection,
+  getReportCollection,
+} from '@keel/functions/chat/records';
+import { addMinutes, subSeconds } from 'date-fns';
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import type { Behavior } from '../../../fakes/model/behavior';
@@ -9,6 +14,10 @@ import { startTestServer } from '../../testServer';
 import { sendScripted, startHeldReply } from './chatFixtures';
 
 const server = await startTestServer();
+
+function getConversationReference({ userId }: SignedInClient, conversationId: string) {
+  return getConversationCollection(server.firestore, userId).doc(conversationId);
+}
 
 async function listConversations(client: SignedInClient) {
   return (await client.call(chatEndpoints.listConversations, {})).items;
@@ -99,6 +108,7 @@ describe('titles', () => {
     const [renamedId, deletedId] = [randomUUID(), randomUUID()];
     for (const conversationId of [renamedId, deletedId, randomUUID()]) {
       await client.sendMessage({ conversationId });
+      await getConversationReference(client, conversationId).update({ committedAt: new Date(0) });
     }
     const { cursor } = await client.call(chatEndpoints.listTitleChanges, {});
     await client.call(chatEndpoints.renameConversation, { conversationId: renamedId, title: 'A' });
@@ -110,6 +120,23 @@ describe('titles', () => {
       { id: renamedId, title: 'A', deletedAt: null },
       { id: deletedId, title: '', deletedAt: expect.any(String) },
     ]);
+  });
+
+  it('reach the change feed when their commit started before the last delivered one', async () => {
+    const client = await server.createSignedInClient();
+    const [lateId, deliveredId] = [randomUUID(), randomUUID()];
+    for (const conversationId of [lateId, deliveredId])
+      await client.sendMessage({ conversationId });
+    // A future time is inside the overlap however slowly this test runs.
+    const deliveredAt = addMinutes(new Date(), 5);
+    await getConversationReference(client, deliveredId).update({ committedAt: deliveredAt });
+    const { cursor } = await client.call(chatEndpoints.listTitleChanges, {});
+    const committedAt = subSeconds(deliveredAt, 1);
+    await getConversationReference(client, lateId).update({ title: 'Late', committedAt });
+
+    const { items } = await client.call(chatEndpoints.listTitleChanges, { cursor });
+
+    expect(items).toMatchObject([{ id: lateId, title: 'Late' }, { id: deliveredId }]);
   });
 });
 
