@@ -17,7 +17,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes where text wraps.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { opacities, radii, useTheme, type ColorName } from '../theme';
+import { radii, useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -40,7 +40,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { foreground, background, border } = VARIANT_COLORS[variant];
+  const { foreground, background, border } = getButtonColors(variant, !!disabled);
   return (
     <Touchable
       aria-label={label}
@@ -52,7 +52,7 @@ export function Button({
         styles[size],
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        disabled && styles.disabled,
+
         style,
       ]}
     >
@@ -75,12 +75,22 @@ export function Button({
   );
 }
 
+function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonColors {
+  const colors = VARIANT_COLORS[variant];
+  if (!isDisabled) return colors;
+  return {
+    foreground: 'textMuted',
+    background: colors.background && 'surfaceRaised',
+    border: colors.border && 'border',
+  };
+}
+
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', borderRadius: radii.control, paddingVertical: 8 },
   regular: { minHeight: 48, paddingHorizontal: 20 },
   small: { paddingHorizontal: 16 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   label: { flexShrink: 1 },
-  disabled: { opacity: opacities.disabled },
+
   hidden: { opacity: 0 },
 });

@@ -61,14 +61,18 @@ export function SheetPanel({
 
   return (
     <GestureHandlerRootView style={[styles.root, !isOpen && styles.closing]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]}>
-        <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={styles.root} />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 24 }]}
       >
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom + 12 }, panelPosition]}
@@ -115,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
   root: { flex: 1 },
   closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: '100%',

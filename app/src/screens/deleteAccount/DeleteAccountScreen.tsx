@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { showErrorToast, showToast } from '../../components/toastStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -52,7 +53,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     >
       {isSubscriptionRenewing && <CancelPlanCard />}
       <View>
-        <Text weight="medium">What gets deleted</Text>
+        <SectionLabel style={styles.label}>What gets deleted</SectionLabel>
         <ListRow icon="chatbubble-outline" title="Every chat, file and creation" />
         <ListRow icon="flag-outline" title="Your goals and tasks" />
         <ListRow icon="bulb-outline" title="Everything Keel remembers" />
@@ -78,7 +79,7 @@ function CancelPlanCard(): ReactElement {
   return (
     <Card tone="accent" style={styles.card}>
       <Text weight="medium">Cancel Pro first</Text>
-      <Text variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary" style={styles.message}>
         Your plan is set to renew. Cancel it so that you aren’t billed again, then come back here.
       </Text>
       <Button
@@ -90,4 +91,8 @@ function CancelPlanCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 8 } });
+const styles = StyleSheet.create({
+  card: { gap: 8 },
+  message: { marginBottom: 4 },
+  label: { paddingTop: 0 },
+});

@@ -14,6 +14,7 @@ const MAX_COLUMN_WIDTH = 480;
 /** Below this height the introduction shrinks, to leave room for the legal notice. */
 const COMPACT_WINDOW_HEIGHT = 720;
 const COMPACT_WORDMARK_SIZE = 48;
+const COMPACT_TILE_SIZE = 32;
 
 const BENEFITS = [
   {
@@ -54,7 +55,14 @@ export function WelcomeScreen(): ReactElement {
                 key={icon}
                 title={title}
                 subtitle={isCompact ? undefined : subtitle}
-                leading={<IconTile icon={icon} tone={tone} />}
+                leading={
+                  <IconTile
+                    icon={icon}
+                    tone={tone}
+                    size={isCompact ? COMPACT_TILE_SIZE : undefined}
+                  />
+                }
+                style={isCompact && styles.compactBenefit}
               />
             ))}
           </View>
@@ -79,4 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: 8 },
   benefits: { gap: 4, paddingTop: 20 },
+  compactBenefit: { minHeight: 0, paddingVertical: 4 },
 }));

@@ -61,7 +61,7 @@ export function AudioOptionsForm({
       </View>
       {options.mode !== 'script' && (
         <View>
-          <Text variant="label" color="textMuted">
+          <Text variant="label" color="textSecondary">
             Length
           </Text>
           <ChipRow
