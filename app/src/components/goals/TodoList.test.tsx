@@ -40,6 +40,27 @@ async function submitTitle(title: string) {
   await finishTransitions();
 }
 
+describe('completed tasks', () => {
+  beforeEach(async () => {
+    const completedAt = '2027-01-04T09:00:00.000Z';
+    setGoalRecords({
+      tasks: [buildTask({ title: 'Buy milk', completedAt }), buildTask({ completedAt })],
+    });
+    await renderElement(<TodoList />);
+  });
+
+  it('are counted but not listed while collapsed', () => {
+    expect(screen.getByText('2 tasks')).toBeOnTheScreen();
+    expect(screen.queryByText('Buy milk')).toBeNull();
+  });
+
+  it('are listed when expanded', async () => {
+    await pressControl('button', /2 tasks/);
+
+    expect(screen.getByText('Buy milk')).toBeOnTheScreen();
+  });
+});
+
 describe('add sheet', () => {
   it('adds several tasks in a row', async () => {
     await openAddSheet();

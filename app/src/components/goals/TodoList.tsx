@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAllCompletedTasks, useAllOpenTasks } from '../../stores/goals/taskHooks';
+import {
+  useAllCompletedTasks,
+  useAllOpenTasks,
+  useCompletedTaskCount,
+} from '../../stores/goals/taskHooks';
 import { EmptyState } from '../EmptyState';
 import { FloatingButton } from '../FloatingButton';
 import { SyncedEmptyState } from './SyncedEmptyState';
@@ -10,7 +14,9 @@ import { TaskList } from './tasks/TaskList';
 /** Every task, for the Library. */
 export function TodoList(): ReactElement {
   const openTasks = useAllOpenTasks();
-  const completedTasks = useAllCompletedTasks();
+  const completedCount = useCompletedTaskCount();
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+  const completedTasks = useAllCompletedTasks(isDoneExpanded);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
 
   return (
@@ -19,14 +25,22 @@ export function TodoList(): ReactElement {
         rowVariant="library"
         sections={[
           { title: 'To do', tasks: openTasks },
-          { title: 'Done', tasks: completedTasks, isCollapsible: true },
+          {
+            title: 'Done',
+            tasks: completedTasks,
+            collapse: {
+              taskCount: completedCount,
+              isExpanded: isDoneExpanded,
+              onToggle: () => setIsDoneExpanded(!isDoneExpanded),
+            },
+          },
         ]}
         footer={
           openTasks.length === 0 && (
             <SyncedEmptyState>
               <EmptyState
                 icon="checkbox-outline"
-                title={completedTasks.length > 0 ? 'Nothing left to do' : 'No to-dos yet'}
+                title={completedCount > 0 ? 'Nothing left to do' : 'No to-dos yet'}
                 message="Add one here, or press and hold a message in a chat to turn it into tasks."
               />
             </SyncedEmptyState>

@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { SyncedEmptyState } from '../../components/goals/SyncedEmptyState';
 import { TaskList } from '../../components/goals/tasks/TaskList';
 import { useToday } from '../../stores/goals/clock';
-import { useAllOpenTasks } from '../../stores/goals/taskHooks';
+import { useUndatedTasks, useUpcomingTasks } from '../../stores/goals/taskHooks';
 
 export function UpcomingList({ header }: { header: ReactElement }): ReactElement {
   const today = useToday();
   const weekEndDate = addCalendarDays(today, DAYS_PER_WEEK);
-  const tasks = useAllOpenTasks().filter(({ dueDate }) => dueDate !== null && dueDate > today);
+  const tasks = useUpcomingTasks();
   const [weekTasks, laterTasks] = partition(
     tasks,
     ({ dueDate }) => dueDate !== null && dueDate <= weekEndDate,
@@ -40,7 +40,7 @@ export function UpcomingList({ header }: { header: ReactElement }): ReactElement
 }
 
 export function AnytimeList({ header }: { header: ReactElement }): ReactElement {
-  const tasks = useAllOpenTasks().filter(({ dueDate }) => dueDate === null);
+  const tasks = useUndatedTasks();
   const [standaloneTasks, goalTasks] = partition(tasks, ({ goalId }) => goalId === null);
 
   return (

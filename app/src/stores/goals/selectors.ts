@@ -12,7 +12,7 @@ import {
   type Task,
 } from '@keel/core';
 import { compact, range } from 'es-toolkit';
-import type { GoalRecords } from './replica/GoalRecords';
+import { NO_DATE_KEY, type GoalRecords } from './replica/GoalRecords';
 
 export interface GoalWithTasks {
   /** Its `lastProgressAt` includes the edits that are not synced yet. */
@@ -87,6 +87,19 @@ export function selectOverdueTasks(records: GoalRecords, today: string): Task[] 
     .filter((date) => date < today)
     .sort()
     .flatMap((date) => selectTasksDueOn(records, date));
+}
+
+/** Returns the tasks due after `today`, soonest first. */
+export function selectUpcomingTasks(records: GoalRecords, today: string): Task[] {
+  return records.openByDueDate
+    .getKeys()
+    .filter((date) => date > today && date !== NO_DATE_KEY)
+    .sort()
+    .flatMap((date) => selectTasksDueOn(records, date));
+}
+
+export function selectUndatedTasks(records: GoalRecords): Task[] {
+  return selectTasksDueOn(records, NO_DATE_KEY);
 }
 
 /** Returns the tasks of `selectTasksDueOn` for every date, oldest first, then the undated ones. */

@@ -8,6 +8,8 @@ import {
   selectOverdueTasks,
   selectTasksCompletedIn,
   selectTasksDueOn,
+  selectUndatedTasks,
+  selectUpcomingTasks,
 } from './selectors';
 
 export function useTask(taskId: string): Task | undefined {
@@ -23,6 +25,15 @@ export function useTasksDueOn(date: string): readonly Task[] {
   return useGoalRecords((records) => selectTasksDueOn(records, date));
 }
 
+export function useUpcomingTasks(): readonly Task[] {
+  const today = useToday();
+  return useGoalRecords((records) => selectUpcomingTasks(records, today));
+}
+
+export function useUndatedTasks(): readonly Task[] {
+  return useGoalRecords(selectUndatedTasks);
+}
+
 /** Both dates are inclusive, in the user's time zone. */
 export function useTasksCompletedBetween(firstDate: string, lastDate: string): readonly Task[] {
   const instantRange = getInstantRange(firstDate, lastDate, useTimeZone());
@@ -34,7 +45,11 @@ export function useAllOpenTasks(): readonly Task[] {
   return useGoalRecords(selectAllOpenTasks);
 }
 
-/** Visits every completed task on each change, so use it only where the whole list is shown. */
-export function useAllCompletedTasks(): readonly Task[] {
-  return useGoalRecords(selectAllCompletedTasks);
+export function useCompletedTaskCount(): number {
+  return useGoalRecords((records) => records.completedByUtcDate.taskCount);
+}
+
+/** Visits every completed task on each change while `isEnabled`, and otherwise returns none. */
+export function useAllCompletedTasks(isEnabled: boolean): readonly Task[] {
+  return useGoalRecords((records) => (isEnabled ? selectAllCompletedTasks(records) : []));
 }

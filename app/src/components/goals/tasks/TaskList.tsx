@@ -1,7 +1,6 @@
 import type { Task } from '@keel/core';
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../formatting/counts';
 import { syncGoals } from '../../../stores/goals/goalSync';
@@ -16,8 +15,8 @@ interface TaskSection {
   /** Unique within the list. */
   title: string;
   tasks: readonly Task[];
-  /** A collapsible section starts collapsed. */
-  isCollapsible?: boolean;
+  /** Makes the section collapsible. Its `tasks` are empty while it is collapsed. */
+  collapse?: { taskCount: number; isExpanded: boolean; onToggle: () => void };
 }
 
 type ListItem = Task | TaskSection;
@@ -45,12 +44,10 @@ export function TaskList({
   renderTaskActions,
 }: TaskListProps): ReactElement {
   const { openTask, taskSheet } = useTaskSheet();
-  const [expandedTitles, setExpandedTitles] = useState<string[]>([]);
 
   const items = sections.flatMap((section): ListItem[] => {
-    if (section.tasks.length === 0) return [];
-    const isCollapsed = section.isCollapsible && !expandedTitles.includes(section.title);
-    return isCollapsed ? [section] : [section, ...section.tasks];
+    const taskCount = section.collapse?.taskCount ?? section.tasks.length;
+    return taskCount === 0 ? [] : [section, ...section.tasks];
   });
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -62,13 +59,13 @@ export function TaskList({
         </View>
       );
     }
-    if (!item.isCollapsible) return <SectionLabel>{item.title}</SectionLabel>;
+    if (!item.collapse) return <SectionLabel>{item.title}</SectionLabel>;
     return (
       <CollapseToggle
         title={item.title}
-        label={formatCount(item.tasks.length, 'task')}
-        isExpanded={expandedTitles.includes(item.title)}
-        onPress={() => setExpandedTitles(xor(expandedTitles, [item.title]))}
+        label={formatCount(item.collapse.taskCount, 'task')}
+        isExpanded={item.collapse.isExpanded}
+        onPress={item.collapse.onToggle}
       />
     );
   }

@@ -12,7 +12,7 @@ import { TaskIndex } from './TaskIndex';
 
 const NO_GOAL_KEY = '';
 /** Sorts after every date. */
-const NO_DATE_KEY = 'undated';
+export const NO_DATE_KEY = 'undated';
 const END_OF_DAY = '24:00';
 
 function compareByDueTime(first: Task, second: Task): number {

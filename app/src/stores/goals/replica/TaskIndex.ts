@@ -1,4 +1,5 @@
 import type { Task } from '@keel/core';
+import { sumBy } from 'es-toolkit';
 
 const NO_TASKS: readonly Task[] = [];
 
@@ -18,6 +19,10 @@ export class TaskIndex {
     /** Must be a total order. */
     private readonly compareTasks: (first: Task, second: Task) => number,
   ) {}
+
+  get taskCount(): number {
+    return sumBy([...this.groups.values()], ({ taskById }) => taskById.size);
+  }
 
   getKeys(): string[] {
     return [...this.groups.keys()];
