@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.keel.companion';
 const ACCENT_COLOR = '#EFA04E';
@@ -19,6 +20,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // The share sheet's "Save Image" and "Save Video" need it.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Keel saves the images and videos you choose to keep.',
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -30,8 +35,11 @@ const config: ExpoConfig = {
       monochromeImage: `${ASSET_DIRECTORY}/adaptive-icon.png`,
       backgroundColor: DARK_BACKGROUND_COLOR,
     },
-    // Files arrive through the system's pickers and leave through its share sheet.
+    // Without it, Android 12 and later can deliver a task's reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -82,4 +90,8 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+// Reminders are local, but expo-notifications always adds the entitlement for push notifications.
+export default withEntitlementsPlist(config, (modConfig) => {
+  delete modConfig.modResults['aps-environment'];
+  return modConfig;
+});
