@@ -1,6 +1,7 @@
 import { capitalize } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { Button, Modal, StyleSheet, Text, TextInput, View } from 'react-native';
+import { Button, StyleSheet, TextInput } from 'react-native';
+import { FakePage } from './FakePage';
 import { usePromptStore } from './identityProviders';
 
 /** The sign-in page of `emulatorIdentityProviders`. */
@@ -10,32 +11,28 @@ export function IdentityPrompt(): ReactNode {
   if (!request) return null;
 
   const { provider, resolve } = request;
-  const cancelPrompt = (): void => resolve({ outcome: 'cancel' });
   return (
-    <Modal onRequestClose={cancelPrompt}>
-      <View style={styles.page}>
-        <Text style={styles.title}>Fake {capitalize(provider)} sign-in</Text>
-        <TextInput
-          aria-label="Verified email"
-          autoCapitalize="none"
-          inputMode="email"
-          style={styles.input}
-          value={email}
-          onChangeText={setEmail}
-        />
-        <Button
-          title="Approve"
-          onPress={() => resolve({ outcome: 'success', email: email.trim().toLowerCase() })}
-        />
-        <Button title="Return an invalid token" onPress={() => resolve({ outcome: 'failure' })} />
-        <Button title="Cancel" onPress={cancelPrompt} />
-      </View>
-    </Modal>
+    <FakePage
+      title={`Fake ${capitalize(provider)} sign-in`}
+      onCancel={() => resolve({ outcome: 'cancel' })}
+    >
+      <TextInput
+        aria-label="Verified email"
+        autoCapitalize="none"
+        inputMode="email"
+        style={styles.input}
+        value={email}
+        onChangeText={setEmail}
+      />
+      <Button
+        title="Approve"
+        onPress={() => resolve({ outcome: 'success', email: email.trim().toLowerCase() })}
+      />
+      <Button title="Return an invalid token" onPress={() => resolve({ outcome: 'failure' })} />
+    </FakePage>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, gap: 16, padding: 24, paddingTop: 96, backgroundColor: 'white' },
-  title: { fontSize: 22, fontWeight: 'bold', color: 'black' },
   input: { borderWidth: 1, borderRadius: 4, padding: 12, fontSize: 16, color: 'black' },
 });
