@@ -3,43 +3,47 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { getDueDateShortcuts } from '../../components/goals/dateShortcuts';
-import { deleteTaskWithUndo } from '../../components/goals/tasks/taskCommands';
-import { playImpactHaptic } from '../../components/haptics';
+import {
+  deleteTaskWithUndo,
+  rescheduleTasksWithUndo,
+  skipOccurrenceWithUndo,
+} from '../../components/goals/tasks/taskCommands';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/toastStore';
 import { useToday } from '../../stores/goals/clock';
-import { updateTask } from '../../stores/goals/edits/taskEdits';
-import { commitWithUndo } from '../../stores/goals/goalStore';
 
-/** Reschedules or deletes an overdue task in one tap. Its checkbox completes it. */
+/** Reschedules, skips or deletes an overdue task in one tap. Its checkbox completes it. */
 export function OverdueDecisions({ task }: { task: Task }): ReactElement {
   const today = useToday();
-
-  function moveTask(label: string, dueDate: string): void {
-    const undo = commitWithUndo((editor) => updateTask(editor, task.id, { dueDate }));
-    playImpactHaptic();
-    showToast(`Moved to ${label.toLowerCase()}`, { label: 'Undo', onPress: undo });
-  }
 
   return (
     <View role="group" aria-label={`Decide on ${task.title}`} style={styles.decisions}>
       <View style={styles.chips}>
-        {getDueDateShortcuts(today).map(({ label, date }) => (
+        {getDueDateShortcuts(today).map((shortcut) => (
           <Chip
-            key={label}
-            label={label}
-            aria-label={`Move to ${label.toLowerCase()}`}
-            onPress={() => moveTask(label, date)}
+            key={shortcut.label}
+            label={shortcut.label}
+            aria-label={`Move to ${shortcut.label.toLowerCase()}`}
+            onPress={() => rescheduleTasksWithUndo([task], shortcut)}
           />
         ))}
       </View>
-      <IconButton
-        icon="trash-outline"
-        label="Delete task"
-        size={20}
-        color="textMuted"
-        onPress={() => deleteTaskWithUndo(task.id)}
-      />
+      {task.recurrence ? (
+        <IconButton
+          icon="play-skip-forward-outline"
+          label="Skip this time"
+          size={20}
+          color="textMuted"
+          onPress={() => skipOccurrenceWithUndo(task)}
+        />
+      ) : (
+        <IconButton
+          icon="trash-outline"
+          label="Delete task"
+          size={20}
+          color="textMuted"
+          onPress={() => deleteTaskWithUndo(task)}
+        />
+      )}
     </View>
   );
 }

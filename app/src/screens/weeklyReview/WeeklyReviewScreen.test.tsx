@@ -54,6 +54,30 @@ it('deletes an overdue task', async () => {
   expect(getRecords().getTask(overdueTask.id)).toBeUndefined();
 });
 
+describe('with an overdue repeating task', () => {
+  const repeatingTask = {
+    ...overdueTask,
+    recurrence: { frequency: 'daily' },
+    seriesId: overdueTask.id,
+  };
+
+  it('names the next date after a skip', async () => {
+    await renderReview([repeatingTask]);
+
+    await pressControl('button', 'Skip this time');
+
+    expect(screen.getByText('Skipped. Next: Today')).toBeOnTheScreen();
+  });
+
+  it('names the next date after a completion', async () => {
+    await renderReview([repeatingTask]);
+
+    await pressControl('checkbox', repeatingTask.title);
+
+    expect(screen.getByText('Done. Next: Tomorrow')).toBeOnTheScreen();
+  });
+});
+
 it('opens a chat whose draft holds the figures', async () => {
   const { navigation } = await renderReview();
 

@@ -8,6 +8,7 @@ import {
   deleteTask,
   reopenTask,
   reorderTask,
+  skipOccurrence,
   updateTask,
 } from './taskActions';
 
@@ -135,6 +136,28 @@ describe('deleteTask', () => {
     undo();
 
     expect(getUnsyncedEditCount()).toBe(0);
+  });
+});
+
+describe('skipOccurrence', () => {
+  it.each([
+    ['2027-01-20', '2027-01-31'],
+    ['2027-01-31', '2027-02-01'],
+  ])('moves a daily task due on %s to %s without a postponement', (dueDate, expectedDate) => {
+    const taskId = addTask({ title: 'Run', dueDate, recurrence: DAILY });
+
+    skipOccurrence(taskId);
+
+    expect(getTask(taskId)).toMatchObject({ dueDate: expectedDate, postponeCount: 0 });
+  });
+
+  it('ends the series at the target date of its goal', () => {
+    const goal = buildGoal({ targetDate: '2027-01-31' });
+    setGoalRecords({ goals: [goal] });
+
+    skipOccurrence(addTask({ title: 'Run', goalId: goal.id, recurrence: DAILY }));
+
+    expect(getOpenTasks(goal.id)).toEqual([]);
   });
 });
 

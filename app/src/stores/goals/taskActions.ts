@@ -29,6 +29,16 @@ export function reopenTask(taskId: string): boolean {
   return commitEdits((editor) => taskEdits.reopenTask(editor, taskId)) !== null;
 }
 
+export function skipOccurrence(taskId: string): Undo {
+  return commitWithUndo((editor) => taskEdits.skipOccurrence(editor, taskId));
+}
+
+export function rescheduleTasks(taskIds: readonly string[], dueDate: string): Undo {
+  return commitWithUndo((editor) => {
+    for (const taskId of taskIds) taskEdits.updateTask(editor, taskId, { dueDate });
+  });
+}
+
 /** `toIndex` counts the open tasks of the task's list. */
 export function reorderTask(taskId: string, toIndex: number): void {
   commitEdits((editor) => taskEdits.reorderTask(editor, taskId, toIndex));

@@ -1,15 +1,17 @@
 import type { Task } from '@keel/core';
 import { isEqual, pickBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { formatLongDate } from '../../../formatting/dates';
 import { getServices } from '../../../services/services';
 import { updateTask } from '../../../stores/goals/taskActions';
 import { Button } from '../../Button';
 import { IconButton } from '../../IconButton';
+import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
 import { showErrorToast } from '../../toastStore';
-import { deleteTaskWithUndo, toggleTask } from './taskCommands';
+import { deleteTaskWithUndo, skipOccurrenceWithUndo, toggleTask } from './taskCommands';
 import { TaskFields } from './TaskFields';
 import { getTaskFormValues, useTaskForm, type TaskFormValues } from './taskForm';
 import { formatTaskSchedule, joinDetails } from './taskText';
@@ -28,6 +30,8 @@ export function TaskSheet({ task, onClose }: TaskSheetProps): ReactElement {
   const [initialValues] = useState(() => getTaskFormValues(task ?? {}));
   const { control, handleSubmit } = useTaskForm(initialValues);
   const [shareText, setShareText] = useState<string | null>(null);
+  const recurrence = useWatch({ control, name: 'recurrence' });
+  const canSkip = recurrence !== null && !task?.done;
 
   function saveAndClose(onSaved?: (savedTask: Task) => void): void {
     void handleSubmit((values) => {
@@ -40,7 +44,7 @@ export function TaskSheet({ task, onClose }: TaskSheetProps): ReactElement {
 
   function deleteAndClose(): void {
     onClose();
-    if (task) deleteTaskWithUndo(task.id);
+    if (task) deleteTaskWithUndo(task);
   }
 
   function openShareSheet(): void {
@@ -78,6 +82,13 @@ export function TaskSheet({ task, onClose }: TaskSheetProps): ReactElement {
       }
     >
       <TaskFields control={control} />
+      {canSkip && (
+        <ListRow
+          icon="play-skip-forward-outline"
+          title="Skip this time"
+          onPress={() => saveAndClose(skipOccurrenceWithUndo)}
+        />
+      )}
     </Sheet>
   );
 }

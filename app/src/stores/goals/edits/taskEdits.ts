@@ -79,6 +79,20 @@ export function reopenTask(editor: Editor, taskId: string): void {
   writeTaskFields(editor, taskId, { completedAt: null });
 }
 
+/**
+ * Moves a repeating task to its next date that is not in the past, without counting a postponement.
+ * Deletes it when that date is after its goal's target date.
+ */
+export function skipOccurrence(editor: Editor, taskId: string): void {
+  const task = editor.records.getTask(taskId);
+  if (!task?.recurrence || !task.dueDate) return;
+  const skippedDate =
+    task.dueDate < editor.today ? addCalendarDays(editor.today, -1) : task.dueDate;
+  const dueDate = getNextOccurrenceDate(task.recurrence, skippedDate);
+  if (isAfterTargetDate(editor, task, dueDate)) deleteTask(editor, taskId);
+  else writeTaskFields(editor, taskId, { dueDate });
+}
+
 /** `toIndex` counts the open tasks of the task's list. */
 export function reorderTask(editor: Editor, taskId: string, toIndex: number): void {
   const { records } = editor;
@@ -122,6 +136,11 @@ function resolveSchedule(current: Schedule, input: Partial<Schedule>, today: str
   };
 }
 
+function isAfterTargetDate({ records }: Editor, task: Task, date: string): boolean {
+  const targetDate = records.getGoal(task.goalId)?.targetDate;
+  return !!targetDate && date > targetDate;
+}
+
 function findNextOccurrence({ records }: Editor, task: Task): Task | undefined {
   if (!task.seriesId) return undefined;
   const occurrences = records.bySeries.getTasks(task.seriesId);
@@ -140,8 +159,7 @@ function createNextOccurrence(
   do dueDate = getNextOccurrenceDate(recurrence, dueDate);
   while (records.getTask(getOccurrenceId(seriesId, dueDate)));
 
-  const targetDate = records.getGoal(task.goalId)?.targetDate;
-  if (targetDate && dueDate > targetDate) return;
+  if (isAfterTargetDate(editor, task, dueDate)) return;
   const { goalId, title, dueTime, contextNote, position } = task;
   const currentTime = editor.now.toISOString();
   editor.apply({
