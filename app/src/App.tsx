@@ -7,9 +7,10 @@ import { View } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { CrashFallback } from './components/CrashFallback';
 import { RootNavigator } from './navigation/RootNavigator';
+import { getServices } from './services/services';
 import { restoreSession } from './session/session';
 import { useSessionStore } from './stores/sessionStore';
-import { createThemedStyles, useTheme } from './theme';
+import { createThemedStyles, useTheme, useThemeStore } from './theme';
 import { useFontsSettled } from './theme/useFontsSettled';
 
 void preventAutoHideAsync();
@@ -27,6 +28,7 @@ export function App(): ReactElement {
 /** Holds the splash screen until the fonts and the stored session have loaded. */
 function AppContent(): ReactElement {
   const { colors, scheme } = useTheme();
+  const themePreference = useThemeStore((state) => state.preference);
   const styles = useStyles();
   const { showBoundary } = useErrorBoundary();
   const areFontsSettled = useFontsSettled();
@@ -35,6 +37,10 @@ function AppContent(): ReactElement {
   useEffect(() => {
     restoreSession().catch(showBoundary);
   }, [showBoundary]);
+
+  useEffect(() => {
+    getServices().setColorScheme(themePreference);
+  }, [themePreference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import { observeDeviceState } from './api/queryClient';
 import { App } from './App';
+import { observeDeviceState } from './deviceState';
 import { setServices, type AppServices } from './services/services';
 
 export function createApp(services: AppServices): ComponentType {

@@ -1,4 +1,4 @@
-import type { AppConfig, Conversation, Message, User } from '@keel/core';
+import type { AppConfig, Conversation, ListedMemoryItem, Message, User } from '@keel/core';
 import { randomUUID } from 'expo-crypto';
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -102,6 +102,21 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     proposal: null,
     driftingGoals: [],
     createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildMemoryItem(overrides: Partial<ListedMemoryItem> = {}): ListedMemoryItem {
+  return {
+    id: randomUUID(),
+    kind: 'fact',
+    text: 'Has a dog.',
+    pinned: false,
+    origin: 'extracted',
+    sourceMessageId: randomUUID(),
+    sourceConversationId: randomUUID(),
+    sourceConversationTitle: 'Pets',
+    updatedAt: '2020-01-04T12:00:00.000Z',
     ...overrides,
   };
 }

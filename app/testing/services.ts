@@ -11,6 +11,7 @@ export function resetServices(): void {
     apiUrl: 'https://api.example.com',
     auth,
     notifications: createMockNotifications(),
+    setColorScheme: jest.fn(),
     sharing: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -14,6 +14,10 @@ export function createBrowserServices(firebaseOptions: FirebaseOptions): DeviceS
     notifications: browserNotifications,
     sharing: browserSharing,
     filePicker: browserFilePicker,
+    setColorScheme(preference) {
+      document.documentElement.style.colorScheme =
+        preference === 'system' ? 'light dark' : preference;
+    },
     DatePicker: BrowserDatePicker,
     WebsiteView: BrowserWebsiteView,
   };

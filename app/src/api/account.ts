@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { pickBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { callApi } from './client';
 import { queryClient } from './queryClient';
@@ -46,6 +47,8 @@ export function useUpdateUser(): UseMutationResult<User, Error, UserChanges> {
       return previousUser;
     },
     onSuccess: (user) => updateCachedUser(user),
-    onError: (_error, _changes, previousUser) => updateCachedUser({ ...previousUser }),
+    // The other fields, such as the balance, may have changed during the request.
+    onError: (_error, changes, previousUser) =>
+      updateCachedUser(pickBy({ ...previousUser }, (_value, name) => name in changes)),
   });
 }

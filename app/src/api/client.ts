@@ -1,7 +1,15 @@
-import { ApiError, buildHttpRequest, errorResponseSchema, type Endpoint } from '@keel/core';
+import {
+  ApiError,
+  buildHttpRequest,
+  errorResponseSchema,
+  hasErrorCode,
+  type Endpoint,
+} from '@keel/core';
 import axios, { type AxiosProgressEvent } from 'axios';
+import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { getServices } from '../services/services';
+import { getAccountSignal, runAbortable } from './cancellation';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -17,17 +25,19 @@ export async function callApi<Request extends z.ZodType, Response extends z.ZodT
   input: z.input<Request>,
   { signal, timeoutMs = DEFAULT_TIMEOUT_MS, onUploadProgress }: CallOptions = {},
 ): Promise<z.output<Response>> {
-  const response = await axios
-    .request<unknown>({
-      ...buildHttpRequest(endpoint, input),
-      baseURL: getServices().apiUrl,
-      headers: await getAuthorizationHeaders(),
-      timeout: timeoutMs,
-      signal,
-      onUploadProgress,
-      validateStatus: null,
-    })
-    .catch(throwNetworkError);
+  const response = await runAbortable(compact([getAccountSignal(), signal]), async (controller) =>
+    axios
+      .request<unknown>({
+        ...buildHttpRequest(endpoint, input),
+        baseURL: getServices().apiUrl,
+        headers: await getAuthorizationHeaders(),
+        timeout: timeoutMs,
+        signal: controller.signal,
+        onUploadProgress,
+        validateStatus: null,
+      })
+      .catch(throwNetworkError),
+  );
   if (response.status !== 200) throw parseErrorResponse(response.status, response.data);
   const result = endpoint.response.safeParse(response.data);
   if (result.success) return result.data;
@@ -47,6 +57,11 @@ export function parseErrorResponse(status: number, body: unknown): ApiError {
   // Google's front end answers these itself, without the API's error body.
   const code = status === 413 ? 'request_too_large' : 'service_unavailable';
   return new ApiError(code, `HTTP status ${status} without an error body`);
+}
+
+/** Whether a request that failed with `error` may succeed, or have succeeded, unchanged. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_unreachable', 'service_unavailable', 'internal');
 }
 
 export function throwNetworkError(error: unknown): never {

@@ -2,9 +2,12 @@ import { chatEndpoints, type Conversation, type Page } from '@keel/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { callApi } from './client';
 import { ignoreNotFound } from './ignoreNotFound';
+import { removeCachedMediaAssets } from './media';
 import { removeCachedMessages } from './messages';
 import {
-  getPagedData,
+  getCachedItems,
+  removeItems,
+  updateItem,
   updateItems,
   usePagedList,
   type PagedList,
@@ -25,8 +28,7 @@ export function useConversations(): PagedQuery<Page<Conversation>> {
 }
 
 export function getCachedConversation(conversationId: string): Conversation | undefined {
-  const pages = getPagedData(conversationList)?.pages ?? [];
-  return pages.flatMap((page) => page.items).find(({ id }) => id === conversationId);
+  return getCachedItems(conversationList).find(({ id }) => id === conversationId);
 }
 
 /** Updates `conversation` in the list, and moves it to the top if it has a newer message. */
@@ -44,16 +46,13 @@ export function storeCachedConversation(conversation: Conversation): void {
 export function updateCachedConversation(
   changes: Pick<Conversation, 'id'> & Partial<Conversation>,
 ): void {
-  updateItems(conversationList, (conversations) =>
-    conversations.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)),
-  );
+  updateItem(conversationList, changes);
 }
 
 export function removeCachedConversation(conversationId: string): void {
-  updateItems(conversationList, (conversations) =>
-    conversations.filter(({ id }) => id !== conversationId),
-  );
+  removeItems(conversationList, ({ id }) => id === conversationId);
   removeCachedMessages(conversationId);
+  removeCachedMediaAssets(conversationId);
 }
 
 /** Syncs the title index, which also updates the titles in the list. */
@@ -90,7 +89,6 @@ export function useDeleteConversation(): UseMutationResult<unknown, Error, strin
     onSuccess(_result, conversationId) {
       removeCachedConversation(conversationId);
       void refreshTitles();
-      void queryClient.invalidateQueries({ queryKey: ['mediaAssets'] });
     },
   });
 }

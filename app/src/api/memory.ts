@@ -4,40 +4,67 @@ import {
   type ListedMemoryItem,
   type MemoryContent,
   type MemoryItem,
+  type Page,
 } from '@keel/core';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { callApi } from './client';
 import { ignoreNotFound } from './ignoreNotFound';
-import { updateInfiniteLists, useInfiniteList, type InfiniteListResult } from './infiniteList';
+import {
+  getPagedData,
+  removeItems,
+  setPages,
+  updateItem,
+  usePagedList,
+  type PagedList,
+  type PagedQuery,
+} from './pagedList';
 import { queryClient } from './queryClient';
 
-const LIST_KEY = ['memoryItems'];
 /** A name of its own keeps search results out of the persisted cache. */
 const SEARCH_KEY = ['memorySearch'];
 
+type MemoryPage = Page<ListedMemoryItem>;
 type ContentInput = MemoryContent & { itemId: string };
 type PinInput = { itemId: string; pinned: boolean };
 
-export function useMemoryItems(): InfiniteListResult<ListedMemoryItem> {
-  return useInfiniteList({
-    queryKey: LIST_KEY,
-    fetchPage: (cursor, signal) => callApi(memoryEndpoints.listMemoryItems, { cursor }, { signal }),
-  });
-}
+export type MemoryQuery = PagedQuery<MemoryPage>;
 
-/** Searches all of the user's items on the server. It is idle while `searchText` is empty. */
-export function useMemorySearch(searchText: string): InfiniteListResult<ListedMemoryItem> {
-  const query = searchText.slice(0, LIMITS.memoryTextLength);
-  return useInfiniteList({
+const memoryList: PagedList<MemoryPage> = {
+  queryKey: ['memoryItems'],
+  fetchPage: (cursor, signal) => callApi(memoryEndpoints.listMemoryItems, { cursor }, { signal }),
+  getSortKey: (item) => item.updatedAt,
+};
+
+function defineSearchList(query: string): PagedList<MemoryPage> {
+  return {
     queryKey: [...SEARCH_KEY, query],
     fetchPage: (cursor, signal) =>
       callApi(memoryEndpoints.searchMemoryItems, { query, cursor }, { signal }),
+  };
+}
+
+/** Returns the full list and each cached search. */
+function getCachedLists(): PagedList<MemoryPage>[] {
+  const searches = queryClient.getQueriesData({ queryKey: SEARCH_KEY });
+  return [memoryList, ...searches.map(([[, query]]) => defineSearchList(String(query)))];
+}
+
+export function useMemoryItems(): MemoryQuery {
+  return usePagedList(memoryList);
+}
+
+/** Searches all of the user's items on the server. It is idle while `searchText` is empty. */
+export function useMemorySearch(searchText: string): MemoryQuery {
+  const query = searchText.slice(0, LIMITS.memoryTextLength);
+  return usePagedList(defineSearchList(query), {
     enabled: query !== '',
+    gcTime: 0,
+    placeholderData: keepPreviousData,
   });
 }
 
 export function refreshMemoryItems(): void {
-  for (const queryKey of [LIST_KEY, SEARCH_KEY]) {
+  for (const queryKey of [memoryList.queryKey, SEARCH_KEY]) {
     void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
   }
 }
@@ -55,7 +82,12 @@ export function useSaveMemoryItem(
 export function usePinMemoryItem(): UseMutationResult<MemoryItem, Error, PinInput> {
   return useMutation({
     mutationFn: (input: PinInput) => callApi(memoryEndpoints.setMemoryItemPinned, input),
-    onSuccess: updateCachedItem,
+    onSuccess(item) {
+      // An unpinned item moves to an older page, which a refetch does not request.
+      const pages = getPagedData(memoryList)?.pages;
+      if (pages && !item.pinned) setPages(memoryList, pages.slice(0, 1));
+      updateCachedItem(item);
+    },
   });
 }
 
@@ -63,24 +95,23 @@ export function useDeleteMemoryItem(): UseMutationResult<unknown, Error, string>
   return useMutation({
     mutationFn: (itemId: string) =>
       callApi(memoryEndpoints.deleteMemoryItem, { itemId }).catch(ignoreNotFound),
-    onSuccess: (_result, itemId) =>
-      updateCachedItems((items) => items.filter(({ id }) => id !== itemId)),
+    onSuccess(_result, itemId) {
+      for (const list of getCachedLists()) removeItems(list, ({ id }) => id === itemId);
+    },
   });
 }
 
 export function useDeleteAllMemoryItems(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => callApi(memoryEndpoints.deleteAllMemoryItems, {}, { timeoutMs: 120_000 }),
-    onSuccess: () => updateCachedItems(() => []),
+    onSuccess() {
+      for (const list of getCachedLists()) setPages(list, [{ items: [], nextCursor: null }]);
+    },
   });
 }
 
-function updateCachedItem(changedItem: MemoryItem): void {
-  updateCachedItems((items) =>
-    items.map((item) => (item.id === changedItem.id ? { ...item, ...changedItem } : item)),
-  );
-}
-
-function updateCachedItems(transform: (items: ListedMemoryItem[]) => ListedMemoryItem[]): void {
-  for (const queryKey of [LIST_KEY, SEARCH_KEY]) updateInfiniteLists(queryKey, transform);
+/** Shows the change at once. The refetch then adds a new item, or moves a changed one. */
+function updateCachedItem(item: MemoryItem): void {
+  for (const list of getCachedLists()) updateItem(list, item);
+  refreshMemoryItems();
 }

@@ -3,9 +3,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { callApi } from './client';
 import {
+  getCachedItems,
   getPagedData,
   setPages,
-  updateItems,
+  updateItem,
   usePagedList,
   type PagedList,
   type PagedQuery,
@@ -23,11 +24,14 @@ function defineMessageList(conversationId: string): PagedList<MessagePage> {
   };
 }
 
+/** With `existsOnServer` false, nothing is requested until the cache holds data. */
 export function useMessages(
   conversationId: string,
-  options: { existsOnServer: boolean },
+  { existsOnServer }: { existsOnServer: boolean },
 ): PagedQuery<MessagePage> {
-  return usePagedList(defineMessageList(conversationId), options);
+  return usePagedList(defineMessageList(conversationId), {
+    enabled: ({ state }) => existsOnServer || state.data !== undefined,
+  });
 }
 
 /** Requests every page of a conversation, and returns its messages oldest first. */
@@ -44,16 +48,13 @@ export async function fetchAllMessages(conversationId: string): Promise<Message[
 
 /** Returns the cached messages of a conversation, newest first. */
 export function getCachedMessages(conversationId: string): Message[] {
-  const pages = getPagedData(defineMessageList(conversationId))?.pages ?? [];
-  return pages.flatMap((page) => page.items);
+  return getCachedItems(defineMessageList(conversationId));
 }
 
 export function updateCachedMessage(
   changes: Pick<Message, 'id' | 'conversationId'> & Partial<Message>,
 ): void {
-  updateItems(defineMessageList(changes.conversationId), (messages) =>
-    messages.map((message) => (message.id === changes.id ? { ...message, ...changes } : message)),
-  );
+  updateItem(defineMessageList(changes.conversationId), changes);
 }
 
 interface MessageChanges {

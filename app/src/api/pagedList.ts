@@ -4,6 +4,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
@@ -11,7 +12,7 @@ import { queryClient } from './queryClient';
 type ListPage = Page<{ id: string }>;
 type Item<TPage extends ListPage> = TPage['items'][number];
 
-export type PagedData<TPage> = InfiniteData<TPage, string | null>;
+type PagedData<TPage> = InfiniteData<TPage, string | null>;
 
 /**
  * A newest-first list. Unlike an infinite query, which requests every loaded page again, a refetch
@@ -20,14 +21,17 @@ export type PagedData<TPage> = InfiniteData<TPage, string | null>;
 export interface PagedList<TPage extends ListPage> {
   queryKey: QueryKey;
   fetchPage(cursor: string | undefined, signal?: AbortSignal): Promise<TPage>;
-  getSortKey(item: Item<TPage>): string;
+  /** Omitted when the pages do not share one order. A refetch then drops the older pages. */
+  getSortKey?(item: Item<TPage>): string;
 }
 
 /** The part of an infinite query's result that lists use. */
-export interface PagedQuery<TPage> extends Pick<
+export interface PagedQuery<TPage extends ListPage> extends Pick<
   UseQueryResult<PagedData<TPage>>,
   'data' | 'fetchStatus' | 'refetch'
 > {
+  /** The items of all loaded pages. */
+  items: Item<TPage>[];
   error: Error | null;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -66,10 +70,31 @@ export function updateItems<TPage extends ListPage>(
   );
 }
 
-/** With `existsOnServer` false, nothing is requested until the cache holds data. */
+/** Returns the items of all cached pages. */
+export function getCachedItems<TPage extends ListPage>(list: PagedList<TPage>): Item<TPage>[] {
+  return flattenPages(getPagedData(list));
+}
+
+export function removeItems<TPage extends ListPage>(
+  list: PagedList<TPage>,
+  shouldRemove: (item: Item<TPage>) => boolean,
+): void {
+  updateItems(list, (items) => items.filter((item) => !shouldRemove(item)));
+}
+
+/** Merges `changes` into the cached item that has the same id. */
+export function updateItem<TPage extends ListPage>(
+  list: PagedList<TPage>,
+  changes: { id: string } & Partial<Item<TPage>>,
+): void {
+  updateItems(list, (items) =>
+    items.map((item) => (item.id === changes.id ? { ...item, ...changes } : item)),
+  );
+}
+
 export function usePagedList<TPage extends ListPage>(
   list: PagedList<TPage>,
-  { existsOnServer = true } = {},
+  options?: Pick<UseQueryOptions<PagedData<TPage>>, 'enabled' | 'gcTime' | 'placeholderData'>,
 ): PagedQuery<TPage> {
   const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: list.queryKey,
@@ -77,22 +102,29 @@ export function usePagedList<TPage extends ListPage>(
       const firstPage = await list.fetchPage(undefined, signal);
       return createPagedData([firstPage, ...selectOlderPages(list, firstPage)]);
     },
-    enabled: ({ state }) => existsOnServer || state.data !== undefined,
+    ...options,
   });
   const nextPage = useMutation({ mutationFn: (cursor: string) => appendPage(list, cursor) });
   const nextCursor = data?.pages.at(-1)?.nextCursor ?? null;
+  // A refetch or another `list` can replace the cursor whose request failed.
+  const nextPageError = nextPage.variables === nextCursor ? nextPage.error : null;
   return {
     data,
-    error: error ?? nextPage.error,
+    items: flattenPages(data),
+    error: error ?? nextPageError,
     fetchStatus,
     refetch,
     hasNextPage: nextCursor !== null,
     isFetchingNextPage: nextPage.isPending,
-    isFetchNextPageError: nextPage.isError,
+    isFetchNextPageError: nextPageError !== null,
     fetchNextPage() {
       if (nextCursor !== null && !nextPage.isPending) nextPage.mutate(nextCursor);
     },
   };
+}
+
+function flattenPages<TPage extends ListPage>(data: PagedData<TPage> | undefined): Item<TPage>[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
 function createPagedData<TPage extends ListPage>(pages: TPage[]): PagedData<TPage> {
@@ -105,12 +137,15 @@ function selectOlderPages<TPage extends ListPage>(
   list: PagedList<TPage>,
   firstPage: TPage,
 ): TPage[] {
+  const { queryKey, getSortKey } = list;
   const lastItem = firstPage.items.at(-1);
-  if (!lastItem || firstPage.nextCursor === null) return [];
+  if (!lastItem || !getSortKey || firstPage.nextCursor === null) return [];
+  // Pages restored from storage are replaced, or items deleted elsewhere would stay for good.
+  if (queryClient.getQueryState(queryKey)?.dataUpdateCount === 0) return [];
   const cachedPages = getPagedData(list)?.pages ?? [];
   const firstPageIds = new Set(firstPage.items.map(({ id }) => id));
   const isLastItem = (item: Item<TPage>): boolean =>
-    item.id === lastItem.id && list.getSortKey(item) === list.getSortKey(lastItem);
+    item.id === lastItem.id && getSortKey(item) === getSortKey(lastItem);
   const pageIndex = cachedPages.findIndex((page) => page.items.some(isLastItem));
   if (pageIndex === -1) return [];
   return cachedPages
@@ -129,6 +164,6 @@ async function appendPage<TPage extends ListPage>(
   const page = await list.fetchPage(cursor);
   const pages = getPagedData(list)?.pages ?? [];
   if (pages.at(-1)?.nextCursor !== cursor) return;
-  const cachedIds = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)));
+  const cachedIds = new Set(getCachedItems(list).map(({ id }) => id));
   setPages(list, [...pages, { ...page, items: page.items.filter(({ id }) => !cachedIds.has(id)) }]);
 }

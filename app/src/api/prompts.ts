@@ -1,20 +1,27 @@
-import { promptEndpoints, type PromptContent, type SavedPrompt } from '@keel/core';
+import { promptEndpoints, type Page, type PromptContent, type SavedPrompt } from '@keel/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { callApi } from './client';
 import { ignoreNotFound } from './ignoreNotFound';
-import { updateInfiniteLists, useInfiniteList, type InfiniteListResult } from './infiniteList';
+import {
+  removeItems,
+  updateItem,
+  usePagedList,
+  type PagedList,
+  type PagedQuery,
+} from './pagedList';
+import { queryClient } from './queryClient';
 
-const LIST_KEY = ['savedPrompts'];
+const promptList: PagedList<Page<SavedPrompt>> = {
+  queryKey: ['savedPrompts'],
+  fetchPage: (cursor, signal) => callApi(promptEndpoints.listSavedPrompts, { cursor }, { signal }),
+  getSortKey: (prompt) => prompt.createdAt,
+};
 
 type PromptInput = PromptContent & { promptId?: string };
 
-export function useSavedPrompts(): InfiniteListResult<SavedPrompt> {
-  return useInfiniteList({
-    queryKey: LIST_KEY,
-    fetchPage: (cursor, signal) =>
-      callApi(promptEndpoints.listSavedPrompts, { cursor }, { signal }),
-  });
+export function useSavedPrompts(): PagedQuery<Page<SavedPrompt>> {
+  return usePagedList(promptList);
 }
 
 /** Replaces the prompt `promptId`, or creates a prompt. */
@@ -22,10 +29,10 @@ export function useSavePrompt(): UseMutationResult<SavedPrompt, Error, PromptInp
   return useMutation({
     mutationFn: ({ promptId = randomUUID(), ...content }: PromptInput) =>
       callApi(promptEndpoints.savePrompt, { promptId, ...content }),
-    onSuccess: (savedPrompt) =>
-      updateInfiniteLists<SavedPrompt>(LIST_KEY, (prompts) =>
-        prompts.map((prompt) => (prompt.id === savedPrompt.id ? savedPrompt : prompt)),
-      ),
+    onSuccess(savedPrompt) {
+      updateItem(promptList, savedPrompt);
+      void queryClient.invalidateQueries({ queryKey: promptList.queryKey });
+    },
   });
 }
 
@@ -33,9 +40,6 @@ export function useDeletePrompt(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (promptId: string) =>
       callApi(promptEndpoints.deleteSavedPrompt, { promptId }).catch(ignoreNotFound),
-    onSuccess: (_result, promptId) =>
-      updateInfiniteLists<SavedPrompt>(LIST_KEY, (prompts) =>
-        prompts.filter(({ id }) => id !== promptId),
-      ),
+    onSuccess: (_result, promptId) => removeItems(promptList, ({ id }) => id === promptId),
   });
 }

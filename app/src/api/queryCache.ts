@@ -1,14 +1,18 @@
 import type { Conversation } from '@keel/core';
 import {
   dehydrate,
+  focusManager,
   hydrate,
   type DehydratedState,
   type InfiniteData,
   type Query,
 } from '@tanstack/react-query';
-import { orderBy, throttle } from 'es-toolkit';
+import { noop, orderBy, throttle } from 'es-toolkit';
+import Constants from 'expo-constants';
+import { z } from 'zod';
 import type { AccountResource } from '../session/accountResource';
 import { accountStorage } from '../storage/accountStorage';
+import { parseStoredJson } from '../storage/parseStoredJson';
 import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'queries';
@@ -29,8 +33,19 @@ const PERSISTED_QUERY_NAMES: unknown[] = [
   'messages',
 ];
 
-/** Pages of a list that are stored. A refetch requests each page again, so this bounds both. */
+/** Pages of a list that are stored. */
 const PERSISTED_PAGE_COUNT = 2;
+
+/** Records that another version of the app has stored may lack a field, so they are discarded. */
+const APP_VERSION = Constants.expoConfig?.version ?? '';
+
+const storedCacheSchema = z.object({
+  appVersion: z.literal(APP_VERSION),
+  queries: z.custom<DehydratedState['queries']>(Array.isArray),
+});
+
+/** A restored query is due for a refetch. `pagedList` recognises it by `dataUpdateCount`. */
+const RESTORED_STATE = { status: 'success', error: null, isInvalidated: true, dataUpdateCount: 0 };
 
 function shouldPersistQuery({ queryKey: [name], state: { data } }: Query): boolean {
   if (data === undefined || !PERSISTED_QUERY_NAMES.includes(name)) return false;
@@ -49,7 +64,7 @@ function keepFirstPages(data: unknown): unknown {
 }
 
 /** Serialises the persisted queries, by priority and then recency, up to `MAX_STORED_LENGTH`. */
-export function serializeQueryCache(): string {
+function serializeQueryCache(): string {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: shouldPersistQuery,
     serializeData: keepFirstPages,
@@ -65,34 +80,39 @@ export function serializeQueryCache(): string {
   const serializedQueries: string[] = [];
   let remainingLength = MAX_STORED_LENGTH;
   for (const query of sortedQueries) {
-    const state = { ...query.state, status: 'success', error: null, isInvalidated: true };
+    const state = { ...query.state, ...RESTORED_STATE };
     const serializedQuery = JSON.stringify({ ...query, state });
     if (serializedQuery.length > remainingLength) continue;
     serializedQueries.push(serializedQuery);
     remainingLength -= serializedQuery.length;
   }
-  return `[${serializedQueries.join(',')}]`;
+  return `{"appVersion":${JSON.stringify(APP_VERSION)},"queries":[${serializedQueries.join(',')}]}`;
 }
 
+/** The server has every record, so a failed write only makes the next launch show older ones. */
 const saveQueryCache = throttle(
-  () => void accountStorage.setItem(STORAGE_KEY, serializeQueryCache()),
+  () => void accountStorage.setItem(STORAGE_KEY, serializeQueryCache()).catch(noop),
   SAVE_INTERVAL_MS,
 );
 
-let unsubscribe: (() => void) | undefined;
+let unsubscribeCallbacks: (() => void)[] = [];
 
 export const queryCacheResource: AccountResource = {
   async start() {
-    const serializedQueries = await accountStorage.getItem(STORAGE_KEY);
-    const queries = JSON.parse(serializedQueries ?? '[]') as DehydratedState['queries'];
+    const serializedCache = await accountStorage.getItem(STORAGE_KEY).catch(() => null);
+    const queries = parseStoredJson(serializedCache, storedCacheSchema)?.queries ?? [];
     hydrate(queryClient, { queries, mutations: [] });
-    unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-      const hasNewData = event.type === 'updated' && event.action.type === 'success';
-      if (hasNewData || event.type === 'removed') saveQueryCache();
-    });
+    unsubscribeCallbacks = [
+      queryClient.getQueryCache().subscribe((event) => {
+        const hasNewData = event.type === 'updated' && event.action.type === 'success';
+        if (hasNewData || event.type === 'removed') saveQueryCache();
+      }),
+      // Timers stop in the background.
+      focusManager.subscribe((isFocused) => isFocused || saveQueryCache.flush()),
+    ];
   },
   stop() {
-    unsubscribe?.();
+    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
     saveQueryCache.cancel();
     queryClient.clear();
   },

@@ -16,7 +16,7 @@ async function openStream() {
       persona: 'companion',
       action: { type: 'send', text: 'Hi', toolRequest: { tool: 'none' }, attachmentIds: [] },
     },
-    { signal: new AbortController().signal, onEvent: (event) => events.push(event) },
+    { signals: [], onEvent: (event) => events.push(event) },
   ).then(
     () => 'finished',
     (error) => error.code,

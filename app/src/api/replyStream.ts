@@ -7,6 +7,7 @@ import {
 } from '@keel/core';
 import { createParser } from 'eventsource-parser';
 import { getServices } from '../services/services';
+import { runAbortable } from './cancellation';
 import { getAuthorizationHeaders, parseErrorResponse, throwNetworkError } from './client';
 
 /** Covers a cold start of the function and the upload of a long message. */
@@ -15,7 +16,7 @@ const IDLE_TIMEOUT_MS = 3 * REPLY_HEARTBEAT_INTERVAL_MS;
 const DEADLINE_CHECK_INTERVAL_MS = 1_000;
 
 interface StreamOptions {
-  signal: AbortSignal;
+  signals: AbortSignal[];
   onEvent(event: ReplyEvent): void;
 }
 
@@ -23,18 +24,23 @@ interface StreamOptions {
  * Sends `request` and reports its events until `finished`. Rejects with the server's `ApiError`, or
  * with `network_unreachable` if the connection breaks, stalls or is aborted before that event.
  */
-export async function streamReply(
+export function streamReply(
   request: ReplyRequest,
-  { signal, onEvent }: StreamOptions,
+  { signals, onEvent }: StreamOptions,
 ): Promise<void> {
-  const connection = new AbortController();
-  const abort = (): void => connection.abort();
+  return runAbortable(signals, (connection) => readEvents(request, connection, onEvent));
+}
+
+async function readEvents(
+  request: ReplyRequest,
+  connection: AbortController,
+  onEvent: StreamOptions['onEvent'],
+): Promise<void> {
   // A deadline is cheaper than a new timer for each of up to 100 chunks a second.
   let deadline = Date.now() + RESPONSE_TIMEOUT_MS;
   const timer = setInterval(() => {
-    if (Date.now() >= deadline) abort();
+    if (Date.now() >= deadline) connection.abort();
   }, DEADLINE_CHECK_INTERVAL_MS);
-  signal.addEventListener('abort', abort);
 
   let isFinished = false;
   const parser = createParser({
@@ -56,8 +62,7 @@ export async function streamReply(
     }
   } finally {
     clearInterval(timer);
-    signal.removeEventListener('abort', abort);
-    if (!isFinished) abort();
+    if (!isFinished) connection.abort();
   }
 }
 

@@ -1,6 +1,6 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../api/account';
 import { Badge } from '../components/Badge';
@@ -30,6 +30,11 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isOpen = useDrawerStatus() === 'open';
   const todayCount = useTodayCount();
   const currentName = state.routes[state.index]?.name;
+
+  // The drawer dismisses the keyboard on a swipe, but not when the menu button opens it.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   function openScreen(name: keyof DrawerParamList | keyof RootStackParamList): void {
     navigation.closeDrawer();

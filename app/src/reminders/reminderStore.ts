@@ -1,16 +1,21 @@
 import type { ReminderKind } from '@keel/core';
+import { isString } from 'es-toolkit';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { showErrorToast } from '../components/toastStore';
 import type { NotificationPermission } from '../services/notifications';
 import { accountStorage } from '../storage/accountStorage';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 const STORAGE_KEY = 'reminderSettings';
 
-interface ReminderSettings {
-  disabledKinds: ReminderKind[];
+const reminderSettingsSchema = z.object({
+  disabledKinds: z.array(z.custom<ReminderKind>(isString)),
   /** True once the app has shown the system's permission prompt. */
-  hasPrompted: boolean;
-}
+  hasPrompted: z.boolean(),
+});
+
+type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
 interface ReminderState {
   /** Null until the system has been queried. */
@@ -24,9 +29,11 @@ export const useReminderStore = create<ReminderState>(() => ({
 }));
 
 export async function loadReminderSettings(): Promise<void> {
-  const serializedSettings = await accountStorage.getItem(STORAGE_KEY);
-  if (!serializedSettings) return;
-  useReminderStore.setState({ settings: JSON.parse(serializedSettings) as ReminderSettings });
+  const settings = parseStoredJson(
+    await accountStorage.getItem(STORAGE_KEY),
+    reminderSettingsSchema,
+  );
+  if (settings) useReminderStore.setState({ settings });
 }
 
 export function updateReminderSettings(changes: Partial<ReminderSettings>): void {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetch } from 'expo/fetch';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { Appearance } from 'react-native';
 import { PhoneDatePicker } from './phoneDatePicker';
 import { phoneFilePicker } from './phoneFilePicker';
 import { phoneNotifications } from './phoneNotifications';
@@ -21,6 +22,8 @@ export function createPhoneServices(firebaseOptions: FirebaseOptions): DeviceSer
     notifications: phoneNotifications,
     sharing: phoneSharing,
     filePicker: phoneFilePicker,
+    setColorScheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     DatePicker: PhoneDatePicker,
     WebsiteView: PhoneWebsiteView,
   };

@@ -1,4 +1,5 @@
 import type { Auth } from 'firebase/auth';
+import type { ThemePreference } from '../theme';
 import type { Billing } from './billing';
 import type { DatePickerComponent } from './datePicker';
 import type { FilePicker } from './filePicker';
@@ -23,6 +24,8 @@ export interface AppServices {
   notifications: Notifications;
   sharing: Sharing;
   filePicker: FilePicker;
+  /** Applies the theme to the system's views: dialogs, pickers, menus and share sheets. */
+  setColorScheme(preference: ThemePreference): void;
   DatePicker: DatePickerComponent;
   WebsiteView: WebsiteViewComponent;
 }

@@ -61,6 +61,31 @@ describe('restoreSession', () => {
     expect(getStatus()).toBe('signedIn');
   });
 
+  it('is signed out when the stored session is corrupt', async () => {
+    await AsyncStorage.setItem('session', '{"userId":');
+
+    await restoreSession();
+
+    expect(getStatus()).toBe('signedOut');
+  });
+
+  it('clears the storage that an interrupted sign-out has left', async () => {
+    await accountStorage.setItem('queries', 'chats');
+
+    await restoreSession();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('stops the resources when one fails to start', async () => {
+    await writeStoredSession({ userId: 'ana', isSignedIn: true });
+    ACCOUNT_RESOURCES[0].start.mockRejectedValueOnce(new Error('Database is locked'));
+
+    await expect(restoreSession()).rejects.toThrow('Database is locked');
+
+    expect(ACCOUNT_RESOURCES[0].stop).toHaveBeenCalledTimes(1);
+  });
+
   it('starts the resources once when called twice', async () => {
     await writeStoredSession({ userId: 'ana', isSignedIn: true });
 
@@ -107,6 +132,33 @@ describe('a signed-in session', () => {
 
     expect(ACCOUNT_RESOURCES[0]?.stop).toHaveBeenCalledTimes(1);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('clears the storage on sign-out when a resource fails to stop', async () => {
+    ACCOUNT_RESOURCES[0].stop.mockRejectedValueOnce(new Error('Cache directory is busy'));
+
+    await signOut();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('signs out without a write, which would fail on a full disk', async () => {
+    AsyncStorage.multiSet.mockClear();
+
+    await signOut();
+
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
+  });
+
+  it('rejects a request whose response arrives after sign-out', async () => {
+    const getUser = stubEndpoint(accountEndpoints.getUser, async () => {
+      await signOut();
+      return buildUser();
+    });
+
+    await expect(callApi(accountEndpoints.getUser, {})).rejects.toThrow();
+
+    expect(getUser).toHaveBeenCalledTimes(1);
   });
 
   it.each(['account_deleted', 'user_not_created'] as const)('ends on %s', async (code) => {

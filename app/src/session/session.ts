@@ -1,7 +1,8 @@
 import { accountEndpoints } from '@keel/core';
-import { Mutex } from 'es-toolkit';
+import { attemptAsync, Mutex, noop } from 'es-toolkit';
 import { signOut as signOutOfFirebase, type Auth } from 'firebase/auth';
 import { userQuery } from '../api/account';
+import { abortAccountRequests } from '../api/cancellation';
 import { callApi } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { getServices } from '../services/services';
@@ -25,6 +26,8 @@ export function restoreSession(): Promise<void> {
       await startResources(storedSession.userId);
       useSessionStore.setState({ status: 'signedIn' });
     } else {
+      // Completes a sign-out that the system interrupted.
+      if (!storedSession) await accountStorage.clear();
       useSessionStore.setState({ status: 'signedOut' });
     }
   });
@@ -55,34 +58,54 @@ export function signIn(authenticate: (auth: Auth) => Promise<unknown>): Promise<
 
 /** Ends the session and removes the account's cache, unsynced edits and reminders from the phone. */
 export function signOut(): Promise<void> {
-  return runTransition(() => endSession({ keepsStorage: false }));
+  return runTransition(() => endSession(eraseAccount));
 }
 
 /** Firebase Auth also drops a user when its server fails at launch, so unsynced edits are kept. */
-function suspendSession(): Promise<void> {
-  return runTransition(() => endSession({ keepsStorage: getUnsyncedEditCount() > 0 }));
+function suspendSession(userId: string): Promise<void> {
+  // If the write fails, the next launch finds no Firebase user and suspends the session again.
+  const keepAccount = (): Promise<void> =>
+    writeStoredSession({ userId, isSignedIn: false }).catch(noop);
+  return runTransition(() => endSession(getUnsyncedEditCount() > 0 ? keepAccount : eraseAccount));
+}
+
+/** Only removes entries, which also works when the storage is full. */
+async function eraseAccount(): Promise<void> {
+  await removeStoredSession();
+  await accountStorage.clear();
 }
 
 async function startResources(userId: string): Promise<void> {
-  for (const resource of ACCOUNT_RESOURCES) await resource.start();
+  try {
+    for (const resource of ACCOUNT_RESOURCES) await resource.start();
+  } catch (error) {
+    await stopResources();
+    throw error;
+  }
   stopWatchingAccount = watchAccount(userId, {
     onDeleted: () => void signOut(),
-    onCredentialsLost: () => void suspendSession(),
+    onCredentialsLost: () => void suspendSession(userId),
   });
 }
 
-async function endSession({ keepsStorage }: { keepsStorage: boolean }): Promise<void> {
+/** One resource's failure must not keep the others, or the account's data, on the phone. */
+async function stopResources(): Promise<void> {
+  for (const resource of ACCOUNT_RESOURCES.toReversed()) {
+    await attemptAsync(async () => resource.stop());
+  }
+}
+
+async function endSession(updateStorage: () => Promise<void>): Promise<void> {
   if (useSessionStore.getState().status !== 'signedIn') return;
   stopWatchingAccount?.();
+  abortAccountRequests();
   useSessionStore.setState({ status: 'signedOut', isGoalSetupPending: false });
-  const storedSession = await readStoredSession();
-  if (storedSession) await writeStoredSession({ ...storedSession, isSignedIn: false });
-  for (const resource of [...ACCOUNT_RESOURCES].reverse()) await resource.stop();
-  if (!keepsStorage) {
-    await removeStoredSession();
-    await accountStorage.clear();
+  await stopResources();
+  try {
+    await updateStorage();
+  } finally {
+    await signOutOfFirebase(getServices().auth);
   }
-  await signOutOfFirebase(getServices().auth);
 }
 
 /** Runs one change of the session at a time, so that a sign-in never overlaps a sign-out's cleanup. */

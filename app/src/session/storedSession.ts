@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 const STORAGE_KEY = 'session';
 
@@ -6,14 +8,16 @@ const STORAGE_KEY = 'session';
  * Names the account that owns `accountStorage`. Firebase Auth reports its own persisted user only
  * after reloading it over the network, which the first screen must not wait for.
  */
-export interface StoredSession {
-  userId: string;
+const storedSessionSchema = z.object({
+  userId: z.string(),
   /** False when the session has ended but its unsynced edits wait for the same account. */
-  isSignedIn: boolean;
-}
+  isSignedIn: z.boolean(),
+});
 
-export async function readStoredSession(): Promise<StoredSession | null> {
-  return JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null') as StoredSession | null;
+type StoredSession = z.output<typeof storedSessionSchema>;
+
+export async function readStoredSession(): Promise<StoredSession | undefined> {
+  return parseStoredJson(await AsyncStorage.getItem(STORAGE_KEY), storedSessionSchema);
 }
 
 export function writeStoredSession(session: StoredSession): Promise<void> {

@@ -9,8 +9,6 @@ export const accountStorage = {
   setItem: (key: string, value: string): Promise<void> =>
     AsyncStorage.setItem(KEY_PREFIX + key, value),
 
-  removeItem: (key: string): Promise<void> => AsyncStorage.removeItem(KEY_PREFIX + key),
-
   /** Returns the values of `keys`, in the same order. */
   async getItems(keys: string[]): Promise<(string | null)[]> {
     const entries = await AsyncStorage.multiGet(keys.map((key) => KEY_PREFIX + key));

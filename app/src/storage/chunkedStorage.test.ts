@@ -30,6 +30,15 @@ describe('ChunkedStorage', () => {
     expect(await createStorage().load()).toHaveLength(49);
   });
 
+  it('skips a truncated line and keeps the others', async () => {
+    await AsyncStorage.setItem('account/notes/1', '{"id":"a"}\n{"id":"');
+    const storage = createStorage();
+
+    const items = await storage.load();
+
+    expect([items, storage.hasUnreadableItems]).toEqual([[{ id: 'a' }], true]);
+  });
+
   it('writes only the row of a changed item', async () => {
     const storage = await createSavedStorage(range(50).map((index) => ({ id: `${index}` })));
 

@@ -9,6 +9,7 @@ interface ChunkedStorageOptions<Item> {
   bucketCount: number;
   /** Must return a single line. The default is JSON. */
   serialize?: (item: Item) => string;
+  /** Throws for a line that is corrupt or in an earlier format. */
   deserialize?: (line: string) => Item;
 }
 
@@ -40,6 +41,7 @@ export class ChunkedStorage<Item extends { id: string }> {
   private readonly serialize: (item: Item) => string;
   private readonly deserialize: (line: string) => Item;
   private totalByteCount = 0;
+  private unreadableLineCount = 0;
 
   constructor({ name, bucketCount, serialize, deserialize }: ChunkedStorageOptions<Item>) {
     this.buckets = range(bucketCount).map((index) => ({
@@ -55,19 +57,32 @@ export class ChunkedStorage<Item extends { id: string }> {
     return this.totalByteCount;
   }
 
-  /** Returns the stored items in no particular order. Call it once, before any change. */
+  /** True when `load` has skipped a line, so a cache must download its items again. */
+  get hasUnreadableItems(): boolean {
+    return this.unreadableLineCount > 0;
+  }
+
+  /** Returns the readable items in no particular order. Call it once, before any change. */
   async load(): Promise<Item[]> {
     const rows = await accountStorage.getItems(this.buckets.map((bucket) => bucket.key));
-    return this.buckets.flatMap((bucket, index) => {
+    const items: Item[] = [];
+    for (const [index, bucket] of this.buckets.entries()) {
       const row = rows[index];
-      if (!row) return [];
+      if (!row) continue;
       this.totalByteCount += measureLine(row);
-      return row.split('\n').map((line) => {
-        const item = this.deserialize(line);
-        bucket.lineById.set(item.id, line);
-        return item;
-      });
-    });
+      for (const line of row.split('\n')) {
+        try {
+          const item = this.deserialize(line);
+          bucket.lineById.set(item.id, line);
+          items.push(item);
+        } catch {
+          this.unreadableLineCount += 1;
+          this.totalByteCount -= measureLine(line);
+          this.changedBuckets.add(bucket);
+        }
+      }
+    }
+    return items;
   }
 
   set(item: Item): void {

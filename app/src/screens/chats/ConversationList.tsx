@@ -39,9 +39,9 @@ export function ConversationList({
   const [selectedConversation, setSelectedConversation] = useState<ConversationSummary>();
   const [openSheet, setOpenSheet] = useState<ConversationSheetName | null>(null);
 
-  const conversations = (query.data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .filter((item) => !item.private || (includesPrivate && !hasExpired(item, now)));
+  const conversations = query.items.filter(
+    (item) => !item.private || (includesPrivate && !hasExpired(item, now)),
+  );
   const conversationsById = keyBy(conversations, ({ id }) => id);
   const matches = search.entries?.map((entry) => conversationsById[entry.id] ?? entry);
 

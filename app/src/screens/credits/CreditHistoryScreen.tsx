@@ -16,7 +16,7 @@ export function CreditHistoryScreen(): ReactElement {
     <Screen>
       <PagedList
         query={ledgerQuery}
-        items={ledgerQuery.data?.pages.flatMap(({ items }) => items) ?? []}
+        items={ledgerQuery.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <LedgerRow entry={item} />}
         ListHeaderComponent={<ScreenTitle title="Credit history" />}

@@ -23,7 +23,7 @@ export function PromptList(): ReactElement {
     <>
       <PagedList
         query={query}
-        items={query.data ?? []}
+        items={query.items}
         keyExtractor={(prompt) => prompt.id}
         renderItem={({ item: prompt }) => (
           <PromptRow prompt={prompt} onOpenMenu={() => setMenu({ prompt, isOpen: true })} />

@@ -1,14 +1,13 @@
 import type { ListedMemoryItem } from '@keel/core';
 import { useDebounce } from 'use-debounce';
-import type { InfiniteListResult } from '../../api/infiniteList';
-import { useMemoryItems, useMemorySearch } from '../../api/memory';
+import { useMemoryItems, useMemorySearch, type MemoryQuery } from '../../api/memory';
 import { matchesSearch } from '../../formatting/matchesSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
 interface FilteredMemoryItems {
-  query: InfiniteListResult<ListedMemoryItem>;
+  query: MemoryQuery;
   items: ListedMemoryItem[];
 }
 
@@ -20,8 +19,8 @@ export function useFilteredMemoryItems(searchText: string): FilteredMemoryItems 
   const listQuery = useMemoryItems();
   const searchQuery = useMemorySearch(serverSearchText);
 
-  if (serverSearchText !== '') return { query: searchQuery, items: searchQuery.data ?? [] };
-  const items = listQuery.data ?? [];
+  if (serverSearchText !== '') return { query: searchQuery, items: searchQuery.items };
+  const { items } = listQuery;
   return {
     query: listQuery,
     items: isOnline ? items : items.filter(({ text }) => matchesSearch(text, searchText)),

@@ -5,7 +5,11 @@ import { forgetUnansweredRequests } from './requestReply';
 import { resetTitleIndex } from './titleIndex';
 
 export const chatResource: AccountResource = {
-  start: loadDrafts,
+  start() {
+    // A screen that was still closing after the last sign-out may have loaded that account's titles.
+    resetTitleIndex();
+    return loadDrafts();
+  },
   stop() {
     resetReplies();
     forgetUnansweredRequests();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import {
   confirmSentDraft,
@@ -19,6 +20,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   resetDrafts();
+  focusManager.setFocused(undefined);
   jest.useRealTimers();
 });
 
@@ -46,6 +48,33 @@ it('restores the draft of a conversation after a restart', async () => {
   await restartApp();
 
   expect(getDraftText('a')).toBe('Line one\nLine two');
+});
+
+it('saves a draft at once when the app leaves the foreground', async () => {
+  setDraftScope('a', 'conversation');
+  setDraftText('a', 'Last words');
+
+  focusManager.setFocused(false);
+  resetDrafts();
+  await loadDrafts();
+
+  expect(getDraftText('a')).toBe('Last words');
+});
+
+it('keeps a paste that exceeds the size of a storage row in memory only', async () => {
+  setDraftScope('a', 'conversation');
+
+  setDraftText('a', '目'.repeat(700_000));
+
+  expect([getDraftText('a').length, await readStorage()]).toEqual([700_000, '[]']);
+});
+
+it('starts without drafts when their rows cannot be read', async () => {
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
+
+  await restartApp();
+
+  expect(getDraftText('a')).toBe('');
 });
 
 it('does not store a draft whose scope was never set', async () => {

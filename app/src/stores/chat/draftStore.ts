@@ -1,22 +1,28 @@
-import { throttle } from 'es-toolkit';
+import { LIMITS } from '@keel/core';
+import { focusManager } from '@tanstack/react-query';
+import { noop, throttle } from 'es-toolkit';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { ChunkedStorage, saveChunkedStorages } from '../../storage/chunkedStorage';
 
 const SAVE_INTERVAL_MS = 1_000;
+
+/** Android cannot read a row over 2 MB back, so a longer draft stays in memory. */
+const MAX_STORED_LENGTH = 2 * LIMITS.messageLength;
 
 /**
  * - `conversation`: stored, and shown in its conversation.
  * - `new_chat`: stored, and shown in the next new chat.
  * - `memory`: never stored. This is the default, so a private chat cannot be stored by omission.
  */
-export type DraftScope = 'conversation' | 'new_chat' | 'memory';
+const draftScopeSchema = z.enum(['conversation', 'new_chat', 'memory']);
 
-interface StoredDraft {
-  /** Conversation id. */
-  id: string;
-  scope: DraftScope;
-  text: string;
-}
+export type DraftScope = z.output<typeof draftScopeSchema>;
+
+/** `id` is the conversation's. */
+const storedDraftSchema = z.object({ id: z.string(), scope: draftScopeSchema, text: z.string() });
+
+type StoredDraft = z.output<typeof storedDraftSchema>;
 
 interface Draft extends StoredDraft {
   /** Text that has left the composer but that the server has not acknowledged. */
@@ -26,22 +32,31 @@ interface Draft extends StoredDraft {
 const useDraftStore = create<Record<string, Draft>>(() => ({}));
 
 let storage: ChunkedStorage<StoredDraft> | undefined;
+let unsubscribeFromFocus: (() => void) | undefined;
 
+/** After a failed write the drafts stay in memory, and the next save writes them again. */
 function saveDrafts(): void {
-  if (storage) void saveChunkedStorages([storage]);
+  if (storage) saveChunkedStorages([storage]).catch(noop);
 }
 
 const scheduleSave = throttle(saveDrafts, SAVE_INTERVAL_MS, { edges: ['trailing'] });
 
 export async function loadDrafts(): Promise<void> {
-  storage = new ChunkedStorage({ name: 'drafts', bucketCount: 8 });
-  const drafts = await storage.load();
+  storage = new ChunkedStorage({
+    name: 'drafts',
+    bucketCount: 8,
+    deserialize: (line) => storedDraftSchema.parse(JSON.parse(line)),
+  });
+  const drafts = await storage.load().catch(() => []);
+  // Timers stop in the background, where the system can end the app at any time.
+  unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused || saveDrafts());
   useDraftStore.setState(
     Object.fromEntries(drafts.map((draft) => [draft.id, { ...draft, sentText: '' }])),
   );
 }
 
 export function resetDrafts(): void {
+  unsubscribeFromFocus?.();
   scheduleSave.cancel();
   storage = undefined;
   useDraftStore.setState({}, true);
@@ -56,7 +71,8 @@ function getUnacknowledgedText({ sentText, text }: Draft): string {
 }
 
 function isStored(draft: Draft): boolean {
-  return draft.scope !== 'memory' && (draft.text !== '' || draft.sentText !== '');
+  const length = draft.text.length + draft.sentText.length;
+  return draft.scope !== 'memory' && length > 0 && length <= MAX_STORED_LENGTH;
 }
 
 function updateDraft(id: string, changes: Partial<Draft>): void {

@@ -1,16 +1,11 @@
 import { chatEndpoints, hasErrorCode, type Message, type ReplyState } from '@keel/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { delay, noop } from 'es-toolkit';
+import { getAccountSignal } from '../../api/cancellation';
 import { callApi } from '../../api/client';
 import { refreshMessages, updateCachedMessage } from '../../api/messages';
 import { cacheFinishedReply } from './replyCache';
-import {
-  addActiveReply,
-  getAccountSignal,
-  getActiveReply,
-  removeActiveReply,
-  updateActiveReply,
-} from './replyStore';
+import { addActiveReply, getActiveReply, removeActiveReply, updateActiveReply } from './replyStore';
 import { isStoppable } from './stopReply';
 
 const STREAMING_POLL_INTERVAL_MS = 1_500;

@@ -1,6 +1,7 @@
 import type { ReplyRequest, ReplyState } from '@keel/core';
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { throwNetworkError } from '../../api/client';
 import { streamReply } from '../../api/replyStream';
 import { createDeltaBuffer } from './deltaBuffer';
 import type { StartedEvent } from './replyCache';
@@ -18,6 +19,7 @@ export async function receiveReply(
   request: ReplyRequest,
   { signal, onStarted }: ReceiveOptions,
 ): Promise<ReplyState> {
+  if (signal.aborted) throwNetworkError('Request was aborted before it was sent');
   const deltas = createDeltaBuffer(request.conversationId);
   const connection = new AbortController();
   const disconnect = (): void => connection.abort();
@@ -28,12 +30,11 @@ export async function receiveReply(
   const unsubscribeFromNetwork = onlineManager.subscribe((isOnline) => {
     if (!isOnline) disconnect();
   });
-  signal.addEventListener('abort', disconnect);
 
   let latestState: ReplyState | undefined;
   let streamError: unknown;
   await streamReply(request, {
-    signal: connection.signal,
+    signals: [signal, connection.signal],
     onEvent(event) {
       if ('delta' in event) return deltas.append(event.type, event.delta);
       latestState = event;
@@ -44,7 +45,6 @@ export async function receiveReply(
   deltas.flush();
   appStateSubscription.remove();
   unsubscribeFromNetwork();
-  signal.removeEventListener('abort', disconnect);
   if (!latestState || signal.aborted) throw streamError;
   return latestState;
 }

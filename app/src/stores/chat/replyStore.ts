@@ -64,16 +64,6 @@ export function removeActiveReply(conversationId: string): void {
   useReplyStore.setState((replies) => omit(replies, [conversationId]), true);
 }
 
-let accountController = new AbortController();
-
-/** Returns the signal that fires when the current account signs out. */
-export function getAccountSignal(): AbortSignal {
-  return accountController.signal;
-}
-
-/** Ends every stream and poll. The server still finishes and stores the replies. */
 export function resetReplies(): void {
-  accountController.abort();
-  accountController = new AbortController();
   useReplyStore.setState({}, true);
 }

@@ -6,6 +6,7 @@ import { stubEndpoint } from '../../../testing/api';
 import { buildConversation, buildMessage, buildUser } from '../../../testing/records';
 import { stubReplyStreams, type ReplyStream } from '../../../testing/replyStreams';
 import { userQuery } from '../../api/account';
+import { abortAccountRequests } from '../../api/cancellation';
 import { applyMessageChanges, getCachedMessages, removeCachedMessages } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
 import { goalResource } from '../goals/goalResource';
@@ -32,6 +33,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
+  abortAccountRequests();
   await chatResource.stop();
   await goalResource.stop();
   jest.useRealTimers();
@@ -141,7 +143,7 @@ describe('streaming', () => {
   it('caches nothing after sign-out', async () => {
     const { stream, outcome } = await sendRequest();
 
-    await chatResource.stop();
+    abortAccountRequests();
     stream.start();
     await outcome;
 
@@ -157,6 +159,17 @@ describe('an unacknowledged request', () => {
     await advanceTime(1_500);
 
     expect(streams[1].request.requestId).toBe(stream.request.requestId);
+  });
+
+  it('is not resent when the user signs out during the delay', async () => {
+    const { stream } = await sendRequest();
+    stream.disconnect();
+    await advanceTime(100);
+
+    abortAccountRequests();
+    await advanceTime(10_000);
+
+    expect(streams).toHaveLength(1);
   });
 
   it('keeps its id when the user sends it again after every attempt timed out', async () => {

@@ -10,6 +10,8 @@ import {
 import { delay, isEqual, noop, retry } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { userQuery } from '../../api/account';
+import { getAccountSignal } from '../../api/cancellation';
+import { isTransientError } from '../../api/client';
 import { refreshConversations, refreshTitles } from '../../api/conversations';
 import { getCachedMessages, refreshMessages } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
@@ -18,13 +20,7 @@ import { syncGoals } from '../goals/goalSync';
 import { pollStreamingReply, resumeReply } from './pollReply';
 import { receiveReply } from './receiveReply';
 import { cacheFinishedReply, cacheStartedReply, type StartedEvent } from './replyCache';
-import {
-  addActiveReply,
-  getAccountSignal,
-  getActiveReply,
-  removeActiveReply,
-  updateActiveReply,
-} from './replyStore';
+import { addActiveReply, getActiveReply, removeActiveReply, updateActiveReply } from './replyStore';
 import { isStoppable, stopReply } from './stopReply';
 
 const RESEND_COUNT = 3;
@@ -107,10 +103,6 @@ function getRequestedTool({ conversationId, action }: ReplyRequest): Tool {
   return messages.find(({ id }) => id === action.messageId)?.tool ?? 'none';
 }
 
-function isUnanswered(error: unknown): boolean {
-  return hasErrorCode(error, 'network_unreachable', 'service_unavailable', 'internal');
-}
-
 async function sendRequest(
   request: ReplyRequest,
   signal: AbortSignal,
@@ -122,8 +114,9 @@ async function sendRequest(
       retries: RESEND_COUNT,
       delay: RESEND_DELAY_MS,
       shouldRetry(error) {
-        updateActiveReply(request.conversationId, { isReconnecting: isUnanswered(error) });
-        return isUnanswered(error);
+        const willResend = isTransientError(error) && !signal.aborted;
+        updateActiveReply(request.conversationId, { isReconnecting: willResend });
+        return willResend;
       },
     });
   } catch (error) {
@@ -134,7 +127,7 @@ async function sendRequest(
 
 /** Refreshes the cached records that `error` shows to be out of date. */
 function handleRejection(request: ReplyRequest, error: unknown): void {
-  if (isUnanswered(error)) unansweredRequests.set(request.conversationId, request);
+  if (isTransientError(error)) unansweredRequests.set(request.conversationId, request);
   if (hasErrorCode(error, 'insufficient_credits')) {
     void queryClient.invalidateQueries(userQuery);
   } else {

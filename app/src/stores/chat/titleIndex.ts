@@ -1,6 +1,6 @@
-import { chatEndpoints, type TitleIndexEntry } from '@keel/core';
+import { chatEndpoints, titleIndexEntrySchema, type TitleIndexEntry } from '@keel/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { orderBy } from 'es-toolkit';
+import { noop, orderBy } from 'es-toolkit';
 import { callApi } from '../../api/client';
 import {
   getCachedConversation,
@@ -8,6 +8,7 @@ import {
   TITLE_INDEX_QUERY_KEY,
   updateCachedConversation,
 } from '../../api/conversations';
+import { removeCachedMessages } from '../../api/messages';
 import { matchesSearch } from '../../formatting/matchesSearch';
 import { accountStorage } from '../../storage/accountStorage';
 import { ChunkedStorage, saveChunkedStorages } from '../../storage/chunkedStorage';
@@ -29,10 +30,14 @@ export function resetTitleIndex(): void {
 }
 
 async function loadTitleIndex(): Promise<TitleIndex> {
-  const storage = new ChunkedStorage<TitleIndexEntry>({ name: 'titleIndex', bucketCount: 16 });
+  const storage = new ChunkedStorage({
+    name: 'titleIndex',
+    bucketCount: 16,
+    deserialize: (line) => titleIndexEntrySchema.parse(JSON.parse(line)),
+  });
   const [entries, cursor] = await Promise.all([storage.load(), accountStorage.getItem(CURSOR_KEY)]);
   const titles = new Map(entries.map((entry) => [entry.id, entry]));
-  return { storage, titles, cursor: cursor ?? undefined };
+  return { storage, titles, cursor: cursor && !storage.hasUnreadableItems ? cursor : undefined };
 }
 
 function getTitleIndex(): Promise<TitleIndex> {
@@ -48,6 +53,7 @@ function applyChange({ storage, titles }: TitleIndex, entry: TitleIndexEntry): v
     titles.delete(id);
     deleteDraft(id);
     if (cachedConversation) removeCachedConversation(id);
+    else removeCachedMessages(id);
     return;
   }
   storage.set(entry);
@@ -69,7 +75,8 @@ async function syncTitleIndex(signal: AbortSignal): Promise<string | null> {
     if (cursor && items.length > 0) {
       for (const entry of items) applyChange(index, entry);
       index.cursor = cursor;
-      await saveChunkedStorages([index.storage], [[CURSOR_KEY, cursor]]);
+      // After a failed write, the next launch continues from the previous cursor.
+      await saveChunkedStorages([index.storage], [[CURSOR_KEY, cursor]]).catch(noop);
     }
     if (!hasMore) return index.cursor ?? null;
   }

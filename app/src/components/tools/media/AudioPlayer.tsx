@@ -27,7 +27,8 @@ export function AudioPlayer({
   });
 
   useEffect(() => {
-    void setAudioModeAsync({ playsInSilentMode: true });
+    // By default iOS would play the audio on top of another app's music.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     if (startPositionSec > 0) void player.seekTo(startPositionSec);
     const subscription = player.addListener('playbackStatusUpdate', (status) =>
       handleStatus(status),

@@ -49,7 +49,7 @@ export function MediaGrid({ kind }: { kind: MediaKind }): ReactElement {
   return (
     <PagedList
       query={query}
-      items={query.data?.pages.flatMap((page) => page.items) ?? []}
+      items={query.items}
       numColumns={kind === 'audio' ? 1 : 2}
       keyExtractor={({ id }) => id}
       renderItem={renderCell}

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import Video from 'react-native-video';
 import { renderElement } from '../../../../testing/render';
 import { buildMediaAsset, stubMediaLinks } from '../../../../testing/tools';
@@ -53,6 +53,17 @@ it('starts audio at a position chosen before playing', async () => {
   await playAudio();
 
   expect(audioPlayer.seekTo).toHaveBeenCalledWith(20);
+});
+
+it("interrupts another app's audio instead of mixing with it", async () => {
+  await renderCards();
+
+  await playAudio();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: 'doNotMix',
+  });
 });
 
 it('releases the video player when audio starts', async () => {

@@ -18,7 +18,7 @@ export function Thread({ chat }: { chat: Chat }): ReactElement {
   const [selectedMessage, setSelectedMessage] = useState<Message>();
   const [openSheet, setOpenSheet] = useState<MessageSheetName | null>(null);
 
-  const storedMessages = (messageQuery.data?.pages ?? []).flatMap((page) => page.items);
+  const storedMessages = messageQuery.items;
   const messages = buildThread(storedMessages, pendingRequest);
 
   useEffect(() => storedMessages.forEach(resumeReply), [storedMessages]);

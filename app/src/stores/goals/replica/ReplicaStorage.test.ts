@@ -55,6 +55,22 @@ describe('a restart', () => {
     expect(replica.getSyncRequest().cursors).toEqual(CURSORS);
   });
 
+  it.each(['goals/metadata', 'goals/tasks/0'])(
+    'keeps the queue and resets the cursors when %s is corrupt',
+    async (key) => {
+      const replica = await createSavedReplica({});
+      replica.edit(context, (editor) =>
+        createTask(editor, randomUUID(), { title: 'Send the deck' }),
+      );
+      await replica.save();
+      await accountStorage.setItem(key, '["trunc');
+
+      const request = (await loadReplica()).getSyncRequest();
+
+      expect([request.mutations.length, request.cursors]).toEqual([1, {}]);
+    },
+  );
+
   it('restores the order C, A, B after C was moved first', async () => {
     const tasks = ['A', 'B', 'C'].map((title) => buildTask({ title, done: title === 'B' }));
     const replica = await createSavedReplica({ tasks });

@@ -1,5 +1,6 @@
 import {
   compareByCompletion,
+  goalEndpoints,
   type Edit,
   type Goal,
   type Mutation,
@@ -7,8 +8,10 @@ import {
   type Task,
 } from '@keel/core';
 import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
 import { accountStorage } from '../../../storage/accountStorage';
 import { ChunkedStorage, saveChunkedStorages } from '../../../storage/chunkedStorage';
+import { parseStoredJson } from '../../../storage/parseStoredJson';
 import { deserializeTask, serializeTask } from './taskFormat';
 
 /** Increase it when the stored form of a goal or task changes: phones then download them again. */
@@ -26,9 +29,11 @@ export interface SyncProgress {
   hasSynced: boolean;
 }
 
-interface Metadata extends SyncProgress {
-  formatVersion: number;
-}
+const metadataSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  cursors: goalEndpoints.syncGoals.response.shape.cursors,
+  hasSynced: z.boolean(),
+});
 
 interface QueueEntry {
   id: string;
@@ -80,14 +85,16 @@ export class ReplicaStorage {
     this.nextSequenceNumber = (queueEntries.at(-1)?.sequenceNumber ?? 0) + 1;
     const mutations = queueEntries.map((entry) => entry.mutation);
 
-    const metadata = JSON.parse(serializedMetadata ?? 'null') as Metadata | null;
-    if (metadata?.formatVersion !== FORMAT_VERSION) {
+    const metadata = parseStoredJson(serializedMetadata, metadataSchema);
+    if (!metadata) {
       this.goals.clear();
       this.tasks.clear();
       return { goals: [], tasks: [], mutations, receipts, progress: INITIAL_SYNC_PROGRESS };
     }
     const [goals, tasks] = await Promise.all([this.goals.load(), this.tasks.load()]);
-    return { goals, tasks, mutations, receipts, progress: metadata };
+    const isIncomplete = this.goals.hasUnreadableItems || this.tasks.hasUnreadableItems;
+    const progress = isIncomplete ? INITIAL_SYNC_PROGRESS : metadata;
+    return { goals, tasks, mutations, receipts, progress };
   }
 
   setGoal(goalId: string, goal: Goal | undefined): void {
@@ -112,7 +119,7 @@ export class ReplicaStorage {
   /** `tasks` is read only when the stored size exceeds `MAX_BYTE_COUNT`. */
   save({ cursors, hasSynced }: SyncProgress, tasks: Iterable<Task>): Promise<void> {
     if (this.byteCount > MAX_BYTE_COUNT) this.evictOldestTasks(tasks);
-    const metadata: Metadata = {
+    const metadata: z.output<typeof metadataSchema> = {
       formatVersion: FORMAT_VERSION,
       // Without a task cursor, the first sync after a restart downloads the evicted tasks again.
       cursors: this.evictedTaskIds.size > 0 ? { goals: cursors.goals } : cursors,

@@ -1,6 +1,6 @@
 import type { Page } from '@keel/core';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { QueryProvider } from '../../testing/QueryProvider';
 import { updateItems, usePagedList, type PagedList } from './pagedList';
 import { queryClient } from './queryClient';
 
@@ -22,12 +22,8 @@ async function renderList(ids: string[]) {
     fetchPage,
     getSortKey: ({ id }) => id,
   };
-  const { result } = renderHook(() => usePagedList(list), {
-    wrapper: ({ children }) => (
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    ),
-  });
-  const getIds = () => result.current.data?.pages.flatMap(({ items }) => items.map(({ id }) => id));
+  const { result } = renderHook(() => usePagedList(list), { wrapper: QueryProvider });
+  const getIds = () => result.current.items.map(({ id }) => id);
   await waitFor(() => expect(getIds()).toHaveLength(PAGE_SIZE));
 
   async function loadNextPage() {
@@ -73,6 +69,16 @@ it('keeps the older items when a refetch finds a new one', async () => {
 it('drops the older items when more than a page is new, leaving no gap', async () => {
   const { server, result, getIds } = await renderList(['b', 'a']);
   server.ids.unshift('e', 'd', 'c');
+
+  await act(() => result.current.refetch());
+
+  await waitFor(() => expect(getIds()).toEqual(['e', 'd']));
+});
+
+it('drops the older items that were restored from storage', async () => {
+  const { list, result, getIds, loadNextPage } = await renderList(['e', 'd', 'c', 'b', 'a']);
+  await loadNextPage();
+  queryClient.getQueryCache().find(list).setState({ dataUpdateCount: 0 });
 
   await act(() => result.current.refetch());
 
