@@ -8,6 +8,7 @@ import {
   useTasksCompletedBetween,
   useTasksDueOn,
 } from '../../stores/goals/taskHooks';
+import { RescheduleButton } from './RescheduleButton';
 import { WeekCard } from './WeekCard';
 
 export function TodayList({ header }: { header: ReactElement }): ReactElement {
@@ -26,7 +27,11 @@ export function TodayList({ header }: { header: ReactElement }): ReactElement {
         </>
       }
       sections={[
-        { title: 'Overdue', tasks: overdueTasks },
+        {
+          title: 'Overdue',
+          tasks: overdueTasks,
+          action: <RescheduleButton tasks={overdueTasks} />,
+        },
         { title: 'Due today', tasks: dueTasks },
         { title: 'Done', tasks: completedTasks },
       ]}

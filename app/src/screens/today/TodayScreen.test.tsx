@@ -74,6 +74,18 @@ describe('with tasks', () => {
   });
 });
 
+it('reschedules every overdue task at once', async () => {
+  const dueDates = ['2027-01-04', '2027-01-15', '2027-01-18'];
+  setGoalRecords({ tasks: dueDates.map((dueDate) => buildTask({ dueDate })) });
+  await renderElement(<TodayScreen />);
+
+  await pressControl('button', 'Reschedule');
+  await pressControl('button', /^Tomorrow/);
+
+  const openTasks = getRecords().getOpenTasks(null);
+  expect(openTasks.map((task) => task.dueDate)).toEqual(['2027-01-19', '2027-01-19', '2027-01-18']);
+});
+
 describe('without tasks', () => {
   it('shows the empty state after the first sync', async () => {
     setGoalRecords();

@@ -15,6 +15,8 @@ interface TaskSection {
   /** Unique within the list. */
   title: string;
   tasks: readonly Task[];
+  /** A control at the end of the title's row. */
+  action?: ReactNode;
   /** Makes the section collapsible. Its `tasks` are empty while it is collapsed. */
   collapse?: { taskCount: number; isExpanded: boolean; onToggle: () => void };
 }
@@ -59,7 +61,14 @@ export function TaskList({
         </View>
       );
     }
-    if (!item.collapse) return <SectionLabel>{item.title}</SectionLabel>;
+    if (!item.collapse) {
+      return (
+        <View style={styles.sectionHeader}>
+          <SectionLabel>{item.title}</SectionLabel>
+          {item.action}
+        </View>
+      );
+    }
     return (
       <CollapseToggle
         title={item.title}
@@ -90,5 +99,6 @@ export function TaskList({
 }
 
 const styles = StyleSheet.create({
+  sectionHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   content: { paddingHorizontal: layout.gutter, paddingBottom: layout.floatingButtonClearance },
 });
