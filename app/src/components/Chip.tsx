@@ -33,7 +33,7 @@ export function Chip({ label, icon, isSelected, style, ...props }: ChipProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   target: { justifyContent: 'center', maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
@@ -45,7 +45,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    // A dark sheet has the colour of `surface`.
+    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
   },
   selected: { borderColor: colors.inverseBackground, backgroundColor: colors.inverseBackground },
   disabled: { opacity: opacities.disabled },

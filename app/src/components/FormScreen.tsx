@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, layout } from '../theme';
 import { Screen, type ScreenLayoutProps } from './Screen';
 import { ScreenTitle } from './ScreenTitle';
+import { useScrollOverflow } from './useScrollOverflow';
 
 /** Space below the focused input, so that its error stays visible. */
 const FOCUSED_INPUT_MARGIN = 40;
@@ -26,11 +27,13 @@ export function FormScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, measureProps } = useScrollOverflow();
   return (
     <Screen {...props}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
+        {...measureProps}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
@@ -40,7 +43,7 @@ export function FormScreen({
       {!!footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            style={styles.footer}
+            style={[styles.footer, isOverflowing && styles.footerLine]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
@@ -61,4 +64,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 12,
     backgroundColor: colors.background,
   },
+  footerLine: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durations, layout, radii } from '../theme';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -91,19 +92,37 @@ export function SheetPanel({
                 </Text>
               </View>
             </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            {!!footer && <View style={styles.footer}>{footer}</View>}
+            <SheetBody footer={footer}>{children}</SheetBody>
           </RetainedContent>
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
     </GestureHandlerRootView>
+  );
+}
+
+/** A line separates the footer from content that scrolls behind it. */
+function SheetBody({
+  footer,
+  children,
+}: Pick<SheetPanelProps, 'footer' | 'children'>): ReactElement {
+  const styles = useStyles();
+  const { isOverflowing, measureProps } = useScrollOverflow();
+  return (
+    <>
+      <ScrollView
+        tabIndex={isOverflowing ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        {...measureProps}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {!!footer && (
+        <View style={[styles.footer, isOverflowing && styles.footerLine]}>{footer}</View>
+      )}
+    </>
   );
 }
 
@@ -139,4 +158,5 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
   },
   content: { paddingHorizontal: layout.gutter, paddingVertical: 4 },
   footer: { gap: 8, paddingHorizontal: layout.gutter, paddingTop: 12 },
+  footerLine: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, layout } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,15 +10,26 @@ interface TabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Scrolls when the tabs do not fit, and extends over its parent's gutter. */
+/** Extends over its parent's gutter. When the tabs do not fit, it scrolls to the selected one. */
 export function Tabs<Value extends string>({
   options,
   value,
   onChange,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const tabCentersRef = useRef(new Map<Value, number>());
+
+  function selectTab(tab: Value): void {
+    const center = layout.gutter + (tabCentersRef.current.get(tab) ?? 0);
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+    onChange(tab);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
@@ -32,7 +43,10 @@ export function Tabs<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => selectTab(option.value)}
+              onLayout={({ nativeEvent: { layout: frame } }) =>
+                tabCentersRef.current.set(option.value, frame.x + frame.width / 2)
+              }
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Text variant="label" color={isSelected ? 'text' : 'textMuted'}>
@@ -53,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: 12,
+    gap: 8,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },

@@ -166,7 +166,7 @@ describe('task sheet', () => {
 
     await pressControl('button', /^Repeat/);
     await pressControl('radio', 'Chosen days of the week');
-    await pressControl('checkbox', 'Thu');
+    await pressControl('checkbox', 'Thursday');
     await pressControl('button', 'Save');
 
     expect(getTask()?.recurrence).toEqual({ frequency: 'weekly', daysOfWeek: [1, 4] });

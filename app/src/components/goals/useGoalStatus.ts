@@ -33,12 +33,15 @@ export function useGoalStatus(summary: GoalSummary): GoalStatusDisplay {
   return { badge, progressColor: PROGRESS_COLORS[badge.tone], forecast };
 }
 
+export function isForecastLate(forecast: Forecast | null): boolean {
+  return (forecast?.lateDayCount ?? 0) > FORECAST_TOLERANCE_DAY_COUNT;
+}
+
 function getStatusBadge(summary: GoalSummary, forecast: Forecast | null): GoalStatusBadge {
   if (summary.goal.status === 'done') return { label: 'Finished', tone: 'success' };
   if (summary.goal.status === 'dropped') return { label: 'Dropped', tone: 'neutral' };
   if (summary.driftReason) return { label: 'Drifting', tone: 'accent' };
   if (summary.taskCount === 0) return { label: 'Not started', tone: 'neutral' };
-  if ((forecast?.lateDayCount ?? 0) > FORECAST_TOLERANCE_DAY_COUNT)
-    return { label: 'Behind', tone: 'accent' };
+  if (isForecastLate(forecast)) return { label: 'Behind', tone: 'accent' };
   return { label: 'On track', tone: 'success' };
 }

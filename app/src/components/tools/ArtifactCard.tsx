@@ -23,7 +23,7 @@ export function ArtifactCard({ artifact }: { artifact: ArtifactSummary }): React
         <Text weight="medium" numberOfLines={2}>
           {artifact.title}
         </Text>
-        <Text variant="small" color="textSecondary">
+        <Text variant="caption" color="textSecondary">
           {description}
         </Text>
       </View>

@@ -1,11 +1,12 @@
 import { EXPORT_LIFETIME_DAYS, type ExportJob } from '@keel/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCreateExport, useLatestExport, useShareExport } from '../../api/exports';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
+import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonList } from '../../components/Skeleton';
 import { showErrorToast } from '../../components/toastStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,6 +24,7 @@ export function DataExportScreen(): ReactElement {
         {(exportJob) => exportJob && <ExportStatusCard exportJob={exportJob} />}
       </QueryContent>
       <View>
+        <SectionLabel style={styles.label}>What’s included</SectionLabel>
         <ListRow icon="chatbubble-outline" title="Chats, with every message" />
         <ListRow icon="flag-outline" title="Goals and tasks" />
         <ListRow icon="bulb-outline" title="Memory and saved prompts" />
@@ -64,3 +66,5 @@ function ExportActions({ exportJob }: { exportJob: ExportJob | null }): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({ label: { paddingTop: 0 } });

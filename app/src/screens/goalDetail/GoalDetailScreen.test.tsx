@@ -71,6 +71,16 @@ it('shows the remaining days instead of a forecast without enough history', asyn
   expect(screen.getByText('2 days until your target date.')).toBeOnTheScreen();
 });
 
+it('does not promise an early finish for a drifting goal', async () => {
+  const earlyTasks = ['07', '08', '09'].map((day) =>
+    buildTask({ goalId: goal.id, completedAt: `2027-01-${day}T09:00:00.000Z` }),
+  );
+
+  await renderGoal([...openTasks, ...earlyTasks], { targetDate: '2027-06-01' });
+
+  expect(screen.getByText(/^Nothing finished lately/)).toBeOnTheScreen();
+});
+
 it('reorders a task with an accessibility action', async () => {
   await renderGoal(openTasks);
 

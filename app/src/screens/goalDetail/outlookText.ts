@@ -1,5 +1,5 @@
 import { countDaysBetween, type Forecast } from '@keel/core';
-import { FORECAST_TOLERANCE_DAY_COUNT } from '../../components/goals/useGoalStatus';
+import { FORECAST_TOLERANCE_DAY_COUNT, isForecastLate } from '../../components/goals/useGoalStatus';
 import { formatCount } from '../../formatting/counts';
 import { formatShortDate } from '../../formatting/dates';
 import type { GoalSummary } from '../../stores/goals/goalHooks';
@@ -9,13 +9,16 @@ const DAYS_PER_YEAR = 365;
 
 /** Returns the sentence below the chart: the forecast if there is one, else the known facts. */
 export function describeOutlook(
-  { goal, openTasks, taskCount }: GoalSummary,
+  { goal, openTasks, taskCount, driftReason }: GoalSummary,
   forecast: Forecast | null,
   today: string,
 ): string | null {
   if (goal.status !== 'active') return null;
   if (taskCount === 0) return 'Add a first step below, or ask the assistant for a plan.';
   if (openTasks.length === 0) return 'Every task is done.';
+  // An on-time forecast would contradict the drift, since it rests on earlier completions.
+  if (driftReason === 'no_recent_progress' && !isForecastLate(forecast))
+    return 'Nothing finished lately. One small task gets it moving again.';
   if (forecast) return describeForecast(forecast, today);
   if (!goal.targetDate) return `${formatCount(openTasks.length, 'task')} to go.`;
 

@@ -33,7 +33,9 @@ export function ReviewSummary({
             label="Overdue"
             color={total.overdueCount > 0 ? 'danger' : 'text'}
           />
-          {total.percentage !== null && <Figure value={`${total.percentage}%`} label="Completed" />}
+          {total.percentage !== null && (
+            <Figure value={`${total.percentage}%`} label="Completion rate" />
+          )}
         </View>
         <WeekChart completedTasks={completedTasks} />
       </Card>

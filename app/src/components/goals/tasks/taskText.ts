@@ -2,7 +2,15 @@ import type { Recurrence, Task } from '@keel/core';
 import { formatTimeOfDay } from '../../../formatting/dates';
 
 /** Indexed by day of the week, with 0 for Sunday. */
-export const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+export const DAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
 export const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const ORDINAL_SUFFIXES: Record<number, string> = {
@@ -23,7 +31,10 @@ export function formatRecurrence(recurrence: Recurrence): string {
       return 'Every weekday';
     case 'weekly': {
       const days = DAYS_FROM_MONDAY.filter((day) => recurrence.daysOfWeek.includes(day));
-      return `Every ${days.map((day) => DAY_NAMES[day]).join(', ')}`;
+      const names = days.map((day) =>
+        days.length > 1 ? DAY_NAMES[day]?.slice(0, 3) : DAY_NAMES[day],
+      );
+      return `Every ${names.join(', ')}`;
     }
     case 'monthly':
       return `Monthly on the ${recurrence.dayOfMonth}${ORDINAL_SUFFIXES[recurrence.dayOfMonth] ?? 'th'}`;

@@ -110,7 +110,7 @@ export function usePlayback(asset: MediaAsset): Playback {
   const pause = (): void => pausePlayer(cardId);
   return {
     isPlaying,
-    isLoading: isPlaying && !source,
+    isLoading: isPlaying && (!source || loadedDurationSec === undefined),
     positionSec,
     durationSec: loadedDurationSec ?? asset.durationSec ?? 0,
     playerProps:

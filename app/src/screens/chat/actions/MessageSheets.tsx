@@ -71,7 +71,7 @@ export function MessageSheets({
       disabled: !canRequest,
       onPress: () => chat.request({ type: 'regenerate', messageId }),
     },
-    { label: 'Report', icon: 'flag-outline', onPress: () => onOpenSheetChange('report') },
+    { label: 'Report', icon: 'alert-circle-outline', onPress: () => onOpenSheetChange('report') },
   ];
   const editItem: MenuItem = {
     label: 'Edit and resend',
