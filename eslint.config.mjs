@@ -59,6 +59,20 @@ export default defineConfig(
     },
   },
   { files: ['dev/app/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', 'es-toolkit'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import the function by its subpath, because Metro bundles the whole index.',
+        })),
+      ],
+    },
+  },
   forbidWorkspaces('core', ['app', 'functions', 'dev']),
   forbidWorkspaces('app', ['functions', 'dev']),
   forbidWorkspaces('functions', ['app', 'dev']),

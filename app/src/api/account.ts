@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import type { z } from 'zod';
 import { callApi } from './client';
 import { queryClient } from './queryClient';

@@ -6,7 +6,7 @@ import {
   type Endpoint,
 } from '@keel/core';
 import axios, { type AxiosProgressEvent } from 'axios';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { z } from 'zod';
 import { getServices } from '../services/services';
 import { getAccountSignal, runAbortable } from './cancellation';

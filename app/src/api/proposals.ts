@@ -1,6 +1,7 @@
 import { chatEndpoints, type Message, type Proposal } from '@keel/core';
 import { MutationObserver } from '@tanstack/react-query';
-import { noop, omit } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { omit } from 'es-toolkit/object/omit';
 import { create } from 'zustand';
 import type { AccountResource } from '../session/accountResource';
 import { accountStorage } from '../storage/accountStorage';

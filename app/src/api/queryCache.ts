@@ -7,7 +7,9 @@ import {
   type InfiniteData,
   type Query,
 } from '@tanstack/react-query';
-import { noop, orderBy, throttle } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { noop } from 'es-toolkit/function/noop';
+import { throttle } from 'es-toolkit/function/throttle';
 import Constants from 'expo-constants';
 import { z } from 'zod';
 import type { AccountResource } from '../session/accountResource';

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 

@@ -1,5 +1,5 @@
 import type { PersonaKey } from '@keel/core';
-import { startCase } from 'es-toolkit';
+import { startCase } from 'es-toolkit/string/startCase';
 import { useAppConfig } from '../api/account';
 import { parseIconName, type IconName } from '../components/Icon';
 

@@ -1,6 +1,6 @@
 import { idSchema } from '@keel/core';
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { isUndefined } from 'es-toolkit';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import { z } from 'zod';
 import type { RootStackParamList } from './routes';
 

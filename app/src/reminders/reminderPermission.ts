@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { getServices } from '../services/services';
 import { updateReminderSettings, useReminderStore } from './reminderStore';
 

@@ -1,6 +1,8 @@
 import { buildReminderSchedule } from '@keel/core';
 import { focusManager } from '@tanstack/react-query';
-import { debounce, isEqual, noop } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LocalNotification } from '../services/notifications';
 import { getServices } from '../services/services';
 import type { AccountResource } from '../session/accountResource';

@@ -1,5 +1,5 @@
 import type { ReminderKind } from '@keel/core';
-import { isString } from 'es-toolkit';
+import { isString } from 'es-toolkit/predicate/isString';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { showErrorToast } from '../components/toastStore';

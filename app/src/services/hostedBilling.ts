@@ -1,5 +1,5 @@
 import { accountEndpoints, BILLING_RETURN_URL, billingEndpoints } from '@keel/core';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { callApi } from '../api/client';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 import { buildSandboxDocument, isSandboxUrl } from '../website/sandboxDocument';

@@ -1,5 +1,7 @@
 import { accountEndpoints } from '@keel/core';
-import { attemptAsync, Mutex, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { Mutex } from 'es-toolkit/promise/mutex';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import { signOut as signOutOfFirebase, type Auth } from 'firebase/auth';
 import { userQuery } from '../api/account';
 import { abortAccountRequests } from '../api/cancellation';

@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@keel/core';
 import { focusManager, QueryObserver } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { getCalendars } from 'expo-localization';
 import { updateCachedUser, userQuery } from '../api/account';
 import { callApi } from '../api/client';

@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@keel/core';
 import axios from 'axios';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { onAuthStateChanged } from 'firebase/auth';
 import { getServices } from '../services/services';
 

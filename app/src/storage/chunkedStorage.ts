@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { accountStorage } from './accountStorage';
 
 type StorageEntry = [key: string, value: string];

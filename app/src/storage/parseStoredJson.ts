@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { z } from 'zod';
 
 /** Returns undefined when `text` is missing, corrupt or in a format that `schema` does not accept. */

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 

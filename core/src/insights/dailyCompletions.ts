@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { addCalendarDays, toInstant, type Task } from '../goals';
 
 export const DAYS_PER_WEEK = 7;

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { calculateProgress, toCalendarDate, type Task } from '../goals';
 
 /** Bounds the cost of a chart, whatever the number of tasks. */

@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { calculateProgress, type Goal, type Task } from '../goals';
 
 export interface CompletionRate {

@@ -1,5 +1,5 @@
 import { AstRenderer } from '@ronradtke/react-native-markdown-display';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { memo, type ReactNode } from 'react';
 import { parseNodes } from './markdownParser';
 import { useMarkdownStyles, type MarkdownStyles } from './markdownStyles';

@@ -1,7 +1,9 @@
 import type { ASTNode } from '@ronradtke/react-native-markdown-display';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sum } from 'es-toolkit/math/sum';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, Text, useWindowDimensions } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
+import { layout } from '../../theme';
 import { useMarkdownStyles } from './markdownStyles';
 
 const CHARACTER_WIDTH = 9;
@@ -19,7 +21,7 @@ interface TableNodeProps {
 /** Scrolls sideways. Rows are separate views, so each column's width is estimated from its text. */
 export function MarkdownTable({ node, children }: TableNodeProps): ReactElement {
   const styles = useMarkdownStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const columnWidths = countColumnCharacters(node).map(
     (count) =>
       clamp(count, MIN_COLUMN_CHARACTER_COUNT, MAX_COLUMN_CHARACTER_COUNT) *
@@ -27,15 +29,20 @@ export function MarkdownTable({ node, children }: TableNodeProps): ReactElement 
         fontScale +
       CELL_PADDING,
   );
+  // A column can end exactly at the edge, where nothing else shows that more follow.
+  const hasHiddenColumn = sum(columnWidths.slice(0, -1)) + CELL_PADDING > width - 2 * layout.gutter;
   return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      style={styles.tableFrame}
-      contentContainerStyle={styles.tableContent}
-    >
-      <ColumnWidthsContext value={columnWidths}>{children}</ColumnWidthsContext>
-    </ScrollView>
+    <View>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        style={styles.tableFrame}
+        contentContainerStyle={styles.tableContent}
+      >
+        <ColumnWidthsContext value={columnWidths}>{children}</ColumnWidthsContext>
+      </ScrollView>
+      {hasHiddenColumn && <Text style={styles.tableHint}>Swipe for more columns</Text>}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useConversations } from '../../api/conversations';

@@ -1,5 +1,5 @@
 import { countDaysBetween, type ProgressPoint } from '@keel/core';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 export const CHART_HEIGHT = 84;
 /** Keeps the marker of today inside the drawing. */

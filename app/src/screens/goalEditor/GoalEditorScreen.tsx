@@ -1,6 +1,6 @@
 import type { Goal } from '@keel/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Button } from '../../components/Button';

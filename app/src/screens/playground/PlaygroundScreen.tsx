@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTemplates } from '../../api/templates';

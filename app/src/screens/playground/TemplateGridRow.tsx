@@ -1,6 +1,6 @@
 import type { Template } from '@keel/core';
 import { useNavigation } from '@react-navigation/native';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';

@@ -1,5 +1,6 @@
 import type { Template } from '@keel/core';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniq } from 'es-toolkit/array/uniq';
 import { matchesSearch } from '../../formatting/matchesSearch';
 import type { Tone } from '../../theme';
 

@@ -1,5 +1,5 @@
 import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '@keel/core';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';

@@ -1,5 +1,5 @@
 import { addCalendarDays, DAYS_PER_WEEK } from '@keel/core';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { SyncedEmptyState } from '../../components/goals/SyncedEmptyState';

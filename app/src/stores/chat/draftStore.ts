@@ -1,6 +1,7 @@
 import { LIMITS } from '@keel/core';
 import { focusManager } from '@tanstack/react-query';
-import { noop, throttle } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { throttle } from 'es-toolkit/function/throttle';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { ChunkedStorage, saveChunkedStorages } from '../../storage/chunkedStorage';

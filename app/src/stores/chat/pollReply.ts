@@ -1,6 +1,7 @@
 import { chatEndpoints, hasErrorCode, type Message, type ReplyState } from '@keel/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { getAccountSignal } from '../../api/cancellation';
 import { callApi } from '../../api/client';
 import { refreshMessages, updateCachedMessage } from '../../api/messages';

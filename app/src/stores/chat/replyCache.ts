@@ -1,5 +1,6 @@
 import type { Message, ReplyAction, ReplyEvent, ReplyRequest, ReplyState } from '@keel/core';
-import { takeRightWhile, takeWhile } from 'es-toolkit';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { updateCachedUser } from '../../api/account';
 import { storeCachedConversation } from '../../api/conversations';
 import { applyMessageChanges, getCachedMessages } from '../../api/messages';

@@ -1,5 +1,5 @@
 import type { Attachment, ReplyRequest } from '@keel/core';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { create } from 'zustand';
 
 /** A request that the server has not acknowledged yet. */

@@ -7,7 +7,10 @@ import {
   type ReplyState,
   type Tool,
 } from '@keel/core';
-import { delay, isEqual, noop, retry } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { retry } from 'es-toolkit/function/retry';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { delay } from 'es-toolkit/promise/delay';
 import { randomUUID } from 'expo-crypto';
 import { userQuery } from '../../api/account';
 import { getAccountSignal } from '../../api/cancellation';

@@ -1,6 +1,7 @@
 import { chatEndpoints, titleIndexEntrySchema, type TitleIndexEntry } from '@keel/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { noop, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { noop } from 'es-toolkit/function/noop';
 import { callApi } from '../../api/client';
 import {
   getCachedConversation,

@@ -11,7 +11,8 @@ import {
   type GoalStatus,
   type Task,
 } from '@keel/core';
-import { compact, range } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 import { NO_DATE_KEY, type GoalRecords } from './replica/GoalRecords';
 
 export interface GoalWithTasks {

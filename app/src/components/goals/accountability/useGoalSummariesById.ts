@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useNow, useTimeZone } from '../../../stores/goals/clock';
 import { useGoalRecords } from '../../../stores/goals/goalStore';
 import {

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProposalChanges } from '../../../stores/goals/edits/proposalEdits';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatShortDate } from '../../../formatting/dates';

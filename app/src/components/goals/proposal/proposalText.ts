@@ -1,5 +1,5 @@
 import type { ProposalRow, Task } from '@keel/core';
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { formatCount } from '../../../formatting/counts';
 import { formatRelativeDate } from '../../../formatting/dates';
 import type { ProposalChanges } from '../../../stores/goals/edits/proposalEdits';

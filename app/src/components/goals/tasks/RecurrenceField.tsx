@@ -1,5 +1,5 @@
 import { getDayOfMonth, getDayOfWeek, type Recurrence } from '@keel/core';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../Chip';

@@ -1,5 +1,6 @@
 import type { Task } from '@keel/core';
-import { isEqual, pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

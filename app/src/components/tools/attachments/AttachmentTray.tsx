@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Message } from '@keel/core';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useAppConfig } from '../../../api/account';
 import { useSavePrompt } from '../../../api/prompts';
@@ -8,6 +8,7 @@ import { formatCredits } from '../../../components/formatCredits';
 import { GoalPickerSheet } from '../../../components/goals/GoalPickerSheet';
 import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { showErrorToast, showToast } from '../../../components/toastStore';
+import { useGoals } from '../../../stores/goals/goalHooks';
 import type { Chat } from '../useChat';
 import { EditMessageSheet } from './EditMessageSheet';
 import { ReportSheet } from './ReportSheet';
@@ -36,6 +37,7 @@ export function MessageSheets({
 }: MessageSheetsProps): ReactElement {
   const textPrice = useAppConfig().data?.creditCosts.text;
   const savePrompt = useSavePrompt();
+  const hasActiveGoals = useGoals('active').length > 0;
   const { id: messageId, text } = message;
   const isReply = message.role === 'assistant';
   const canRequest = chat.canRequest && message.status !== 'pending';
@@ -51,6 +53,10 @@ export function MessageSheets({
       .then(() => showToast('Saved to your prompts'), showErrorToast);
   }
 
+  function extractTasks(goalId: string | null): void {
+    chat.request({ type: 'extract_tasks', messageId, goalId });
+  }
+
   const textItems: MenuItem[] = [
     { label: 'Copy', icon: 'copy-outline', onPress: () => void copyText(text) },
     { label: 'Select text', icon: 'text-outline', onPress: () => onOpenSheetChange('select') },
@@ -60,7 +66,7 @@ export function MessageSheets({
       description: textPrice === undefined ? undefined : formatCredits(textPrice),
       icon: 'checkbox-outline',
       disabled: !canRequest,
-      onPress: () => onOpenSheetChange('goal'),
+      onPress: () => (hasActiveGoals ? onOpenSheetChange('goal') : extractTasks(null)),
     },
   ];
   const replyItems: MenuItem[] = [
@@ -99,7 +105,7 @@ export function MessageSheets({
         onClose={close}
         title="Which goal are these for?"
         selectedGoalId={chat.goalId ?? undefined}
-        onSelect={(goalId) => chat.request({ type: 'extract_tasks', messageId, goalId })}
+        onSelect={extractTasks}
       />
       {isEditable && lastReply && (
         <EditMessageSheet

@@ -1,4 +1,5 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 /** Returns the `changes` that differ from `record`. Writing the rest could undo another device's edit. */
 export function getChangedFields<Fields extends object>(

@@ -8,7 +8,7 @@ import {
   type Task,
   type TaskFields,
 } from '@keel/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Editor } from '../replica/GoalReplica';
 import { getChangedFields, normalizeOptionalText } from './fields';
 

@@ -13,7 +13,8 @@ import {
   type SyncResponse,
   type Task,
 } from '@keel/core';
-import { minBy, pick } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { pick } from 'es-toolkit/object/pick';
 import { GoalRecords } from './GoalRecords';
 import { INITIAL_SYNC_PROGRESS, ReplicaStorage, type ProposalReceipt } from './ReplicaStorage';
 

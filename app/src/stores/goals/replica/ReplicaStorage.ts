@@ -7,7 +7,7 @@ import {
   type SyncCursors,
   type Task,
 } from '@keel/core';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 import { accountStorage } from '../../../storage/accountStorage';
 import { ChunkedStorage, saveChunkedStorages } from '../../../storage/chunkedStorage';

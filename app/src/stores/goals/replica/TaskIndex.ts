@@ -1,5 +1,5 @@
 import type { Task } from '@keel/core';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 const NO_TASKS: readonly Task[] = [];
 
