@@ -15,6 +15,8 @@ export const proposalRowSchema = z.discriminatedUnion('type', [
     title: taskTitleSchema,
     dueDate: calendarDateSchema.nullable(),
     contextNote: contextNoteSchema.nullable(),
+    /** The task of which this one is a smaller step. The step is ordered before it. */
+    splitTaskId: idSchema.optional(),
   }),
   z.object({ type: z.literal('complete_task'), taskId: idSchema, title: taskTitleSchema }),
   z.object({

@@ -173,7 +173,7 @@ async function planSplitTask(
   ]);
   return createPromptPlan(context, {
     text: task ? `Make it smaller: ${task.title}` : `Plan the first steps for: ${goal.title}`,
-    intent: { type: 'split_task', goalId },
+    intent: { type: 'split_task', goalId, taskId },
   });
 }
 

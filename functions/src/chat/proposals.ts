@@ -107,8 +107,9 @@ function parseChanges(functionCalls: TextResult['functionCalls']): Changes {
 function buildCreationRows(
   newTasks: Changes['newTasks'],
   defaultGoalId: string | null,
-  { messageId, userData }: ProposalContext,
+  { messageId, intent, userData }: ProposalContext,
 ): ProposalRow[] {
+  const splitTaskId = intent.type === 'split_task' ? intent.taskId : null;
   return newTasks
     .filter(({ goalId }) => !goalId || userData.goals.some(({ id }) => id === goalId))
     .map(({ title, goalId, dueDate, contextNote }, index) => ({
@@ -118,6 +119,7 @@ function buildCreationRows(
       title,
       dueDate: dueDate ?? null,
       contextNote: fitOptionalText(contextNote, LIMITS.contextNoteLength),
+      ...(splitTaskId && { splitTaskId }),
     }));
 }
 

@@ -30,7 +30,7 @@ export type StoredConversation = ConversationState & Committed;
 export type Intent =
   | { type: 'chat' }
   | { type: 'extract_tasks'; sourceMessageId: string; goalId: string | null }
-  | { type: 'split_task'; goalId: string }
+  | { type: 'split_task'; goalId: string; taskId: string | null }
   | { type: 'revise_artifact'; artifactId: string };
 
 /** The request that a user message and each of its replies share. */

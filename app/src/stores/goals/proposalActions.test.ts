@@ -44,6 +44,26 @@ describe('applyProposal', () => {
     expect(getProposalRecords()).toMatchObject(acceptedRecords);
   });
 
+  it('orders smaller steps before the task that they split', () => {
+    const rows = ['Open the deck', 'Fix one slide'].map((title) => ({
+      ...proposal.rows[0],
+      taskId: randomUUID(),
+      goalId: null,
+      title,
+      splitTaskId: tasks[0].id,
+    }));
+
+    applyProposal(messageId, { newGoal: null, rows });
+
+    const openTasks = getReplica().records.getOpenTasks(null);
+    expect(openTasks.map((task) => task.title)).toEqual([
+      'Open the deck',
+      'Fix one slide',
+      'Send the deck',
+      tasks[1].title,
+    ]);
+  });
+
   it('changes nothing more when it is accepted twice', () => {
     applyProposal(messageId, proposal);
 

@@ -153,7 +153,9 @@ describe('split_task', () => {
       action: { type: 'split_task', goalId: goal.id, taskId: task.id },
     });
 
-    expect(message.proposal?.rows).toMatchObject([{ title: 'Open it', goalId: goal.id }]);
+    expect(message.proposal?.rows).toMatchObject([
+      { title: 'Open it', goalId: goal.id, splitTaskId: task.id },
+    ]);
     expect(credits).toBe(499);
   });
 

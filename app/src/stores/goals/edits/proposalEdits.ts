@@ -1,7 +1,7 @@
-import type { Proposal } from '@keel/core';
+import type { Proposal, ProposalRow } from '@keel/core';
 import type { Editor } from '../replica/GoalReplica';
 import { createGoal } from './goalEdits';
-import { completeTask, createTask, updateTask } from './taskEdits';
+import { completeTask, createTask, reorderTask, updateTask } from './taskEdits';
 
 export type ProposalChanges = Pick<Proposal, 'newGoal' | 'rows'>;
 
@@ -11,7 +11,7 @@ export function applyProposal(editor: Editor, { newGoal, rows }: ProposalChanges
   for (const row of rows) {
     switch (row.type) {
       case 'create_task':
-        createTask(editor, row.taskId, { ...row, goalId: editor.records.getGoal(row.goalId)?.id });
+        createProposedTask(editor, row);
         break;
       case 'complete_task':
         completeTask(editor, row.taskId);
@@ -21,4 +21,16 @@ export function applyProposal(editor: Editor, { newGoal, rows }: ProposalChanges
         break;
     }
   }
+}
+
+function createProposedTask(
+  editor: Editor,
+  row: Extract<ProposalRow, { type: 'create_task' }>,
+): void {
+  const { records } = editor;
+  if (records.getTask(row.taskId)) return;
+  const goalId = records.getGoal(row.goalId)?.id ?? null;
+  createTask(editor, row.taskId, { ...row, goalId });
+  const splitTaskIndex = records.getOpenTasks(goalId).findIndex(({ id }) => id === row.splitTaskId);
+  if (splitTaskIndex !== -1) reorderTask(editor, row.taskId, splitTaskIndex);
 }
