@@ -64,6 +64,16 @@ it('saves a message as a prompt', async () => {
   expect(savePrompt).toHaveBeenCalledWith(expect.objectContaining({ body: 'First question' }));
 });
 
+it('extracts tasks without the goal picker when no goal is active', async () => {
+  setGoalRecords();
+  const { streams } = await openMenu('First answer');
+
+  await pressItem('Turn into tasks');
+
+  const { request } = await waitForStream(streams);
+  expect(request.action).toMatchObject({ type: 'extract_tasks', goalId: null });
+});
+
 it('extracts tasks for the selected goal', async () => {
   const { streams, messages } = await openMenu('First answer');
 
