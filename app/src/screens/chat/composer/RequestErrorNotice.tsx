@@ -2,6 +2,7 @@ import { hasErrorCode } from '@keel/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useUser } from '../../../api/account';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -16,6 +17,7 @@ interface RequestErrorNoticeProps {
 export function RequestErrorNotice({ error, onDismiss }: RequestErrorNoticeProps): ReactElement {
   const navigation = useNavigation();
   const needsCredits = hasErrorCode(error, 'insufficient_credits');
+  const isPro = useUser().data?.plan === 'pro';
 
   function openCredits(): void {
     onDismiss();
@@ -27,7 +29,9 @@ export function RequestErrorNotice({ error, onDismiss }: RequestErrorNoticeProps
       <Text role="alert" aria-live="polite" variant="small" style={styles.message}>
         {getErrorMessage(error)}
       </Text>
-      {needsCredits && <Button label="Upgrade" size="small" onPress={openCredits} />}
+      {needsCredits && (
+        <Button label={isPro ? 'See plan' : 'Upgrade'} size="small" onPress={openCredits} />
+      )}
       <IconButton
         icon="close"
         label="Dismiss"
