@@ -32,6 +32,7 @@ export const useMarkdownStyles = createThemedStyles(({ colors }) => ({
   listMarker: { ...typography.body, minWidth: 18, color: colors.textMuted },
   listItemContent: { flex: 1, gap: 6 },
   tableFrame: { flexGrow: 0, borderRadius: radii.tile, borderWidth: 1, borderColor: colors.border },
+  tableHint: { ...typography.caption, color: colors.textMuted, marginTop: 4, textAlign: 'right' },
   tableContent: { flexGrow: 1, flexDirection: 'column' },
   tableHeaderRow: { flexDirection: 'row', backgroundColor: colors.surface },
   tableRow: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
