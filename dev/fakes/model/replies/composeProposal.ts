@@ -16,7 +16,7 @@ const CLAUSE_SEPARATOR_PATTERN =
   /,\s*(?:(?:and|but|then|plus)\s+)*|\s+(?:and|but|plus)\s+(?:then\s+)?/i;
 const LIST_ITEM_PATTERN = /^\s*(?:[-*]|\d+\.)\s+(.+)/gm;
 const COMPLETION_PATTERN =
-  /\bI(?:['’]ve| have)? (?:just |finally |already )?(?!need\b)(?:\w+ed|sent|did|done|wrote|written|made|ran|paid|read|built)\b|\b(?:is|are) done\b/i;
+  /(?:^|\bI(?:['’]?ve| have)? )(?:just |finally |already )?(?!need\b)(?:\w+ed|sent|did|done|wrote|written|made|ran|paid|read|built)\b(?! (?:I|you)\b)|\b(?:is|are) done\b/i;
 
 /** Returns a reply with a `propose_changes` call if the message asks for or implies one. */
 export function composeProposal({ userText, userData }: Prompt): ReplyContent | null {

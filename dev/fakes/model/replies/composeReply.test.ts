@@ -29,13 +29,16 @@ describe('composeReply', () => {
     });
   });
 
-  it('proposes to complete the task that the user says is done', () => {
-    const tasks = [{ id: 'task-1', title: 'Send the deck', dueDate: null, postponeCount: 0 }];
+  it.each(['I sent the deck', 'sent the deck!!'])(
+    'proposes to complete the task for "%s"',
+    (text) => {
+      const tasks = [{ id: 'task-1', title: 'Send the deck', dueDate: null, postponeCount: 0 }];
 
-    const reply = composeReplyTo('I sent the deck', { tasks });
+      const reply = composeReplyTo(text, { tasks });
 
-    expect(reply.functionCalls?.[0]?.arguments).toEqual({ completedTaskIds: ['task-1'] });
-  });
+      expect(reply.functionCalls?.[0]?.arguments).toEqual({ completedTaskIds: ['task-1'] });
+    },
+  );
 
   it('proposes nothing for a question', () => {
     expect(composeReplyTo('Should I raise my prices?').functionCalls).toBeUndefined();

@@ -10,6 +10,10 @@ import { extractTopic, splitSentences } from './phrases';
 const RULES: [pattern: RegExp, compose: (prompt: Prompt) => string][] = [
   [/\b(?:hopeless|panic|can['’]t cope|falling apart|crying)\b/i, composeSupport],
   [/^(?:hi|hello|hey|good morning)\W*$/i, composeGreeting],
+  [
+    /^quiz me\b/i,
+    () => '**Question 1.** Without your notes: what is the main idea, in one sentence?',
+  ],
   [/\b(?:know|remember) about me\b/i, composeRecollection],
   [/\b(?:focus on|do (?:today|next|first)|my week|overdue)\b/i, composePriorities],
   [/\b(?:compare|versus|vs|table|pros and cons|options)\b/i, composeComparison],

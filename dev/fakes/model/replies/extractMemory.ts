@@ -28,7 +28,7 @@ const RULES: Rule[] = [
   },
   { pattern: /\bI work (at|as|for) (.+)/i, kind: 'fact', text: 'Works $1 $2.' },
   {
-    pattern: /\bI(?: am|['’]m) (building|writing|studying|working on) (.+)/i,
+    pattern: /\bI(?: am|['’]?m) (building|writing|studying|working on) (.+)/i,
     kind: 'project',
     text: 'Is $1 $2.',
   },
