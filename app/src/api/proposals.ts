@@ -1,10 +1,19 @@
-import { chatEndpoints, type Message, type Proposal } from '@keel/core';
+import {
+  chatEndpoints,
+  proposalStatusSchema,
+  proposalSchema,
+  type Message,
+  type Proposal,
+} from '@keel/core';
 import { MutationObserver } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function/noop';
 import { omit } from 'es-toolkit/object/omit';
+import { z } from 'zod';
+import { z } from 'zod';
 import { create } from 'zustand';
 import type { AccountResource } from '../session/accountResource';
 import { accountStorage } from '../storage/accountStorage';
+import { parseStoredJson } from '../storage/parseStoredJson';
 import { callApi } from './client';
 import { ignoreNotFound } from './ignoreNotFound';
 import { updateCachedMessage } from './messages';
@@ -12,8 +21,10 @@ import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'unsentProposalStatuses';
 
+const statusesSchema = z.record(z.string(), proposalSchema.shape.status);
+
 type ProposalStatus = Proposal['status'];
-type StatusesByMessageId = Record<string, ProposalStatus>;
+type StatusesByMessageId = z.output<typeof statusesSchema>;
 
 /** The statuses that the server has not acknowledged. They are sent again at each launch. */
 const useUnsentStatusStore = create<StatusesByMessageId>(() => ({}));
@@ -62,7 +73,7 @@ export function useProposalStatus(messageId: string, proposal: Proposal): Propos
 export const proposalStatusResource: AccountResource = {
   async start() {
     const serializedStatuses = await accountStorage.getItem(STORAGE_KEY);
-    const statuses = JSON.parse(serializedStatuses ?? '{}') as StatusesByMessageId;
+    const statuses = parseStoredJson(serializedStatuses, statusesSchema) ?? {};
     useUnsentStatusStore.setState(statuses, true);
     for (const [messageId, status] of Object.entries(statuses)) sendStatus(messageId, status);
   },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme';
+import { useIsShortWindow } from '../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -21,9 +22,10 @@ export function EmptyState({
   tone = 'accent',
   action,
 }: EmptyStateProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      <IconTile icon={icon} tone={tone} size={isShortWindow ? 52 : 72} />
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 48,
   },
+  shortContainer: { paddingHorizontal: 12, paddingVertical: 12 },
   title: { marginTop: 4 },
   message: { maxWidth: 320 },
   action: { marginTop: 12, minWidth: 112 },

@@ -4,7 +4,9 @@ import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
 
-interface QueryContentProps<Data> {
+export const OFFLINE_MESSAGE = 'This will load as soon as you’re back online.';
+
+export interface QueryContentProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
@@ -23,7 +25,7 @@ export function QueryContent<Data>({
         icon="cloud-offline-outline"
         tone="neutral"
         title="Not on this phone yet"
-        message="This will load as soon as you’re back online."
+        message={OFFLINE_MESSAGE}
       />
     );
   }

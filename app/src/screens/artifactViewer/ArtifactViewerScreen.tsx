@@ -5,6 +5,7 @@ import { useArtifact } from '../../api/artifacts';
 import { copyText } from '../../components/copyText';
 import { IconButton } from '../../components/IconButton';
 import { NotFoundState } from '../../components/NotFoundState';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/Skeleton';
@@ -29,13 +30,13 @@ export function ArtifactViewerScreen({
 
   if (hasErrorCode(query.error, 'not_found', 'invalid_request')) {
     return (
-      <Screen>
+      <PlaceholderScreen>
         <NotFoundState
           icon="document-text-outline"
           title="This artifact is gone"
           message="It was deleted with its chat."
         />
-      </Screen>
+      </PlaceholderScreen>
     );
   }
 

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { CreditChip } from '../../components/CreditChip';
 import { IconButton } from '../../components/IconButton';
 import { NotFoundState } from '../../components/NotFoundState';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { setDraftText } from '../../stores/chat/draftStore';
@@ -35,13 +36,13 @@ function ChatContent({ params }: { params: ChatParams }): ReactElement {
 
   if (chat.isDeleted) {
     return (
-      <Screen>
+      <PlaceholderScreen>
         <NotFoundState
           icon={isPrivate ? 'lock-closed-outline' : 'chatbubble-outline'}
           title="This chat is gone"
           message={isPrivate ? 'Private chats last 24 hours after their last message.' : undefined}
         />
-      </Screen>
+      </PlaceholderScreen>
     );
   }
 

@@ -4,11 +4,10 @@ import { useAppConfig, useUser } from '../../api/account';
 import { useBillingAction } from '../../api/billing';
 import { ListRow } from '../../components/ListRow';
 import { PullToRefresh } from '../../components/PullToRefresh';
-import { QueryContent } from '../../components/QueryContent';
+import { QuerySection } from '../../components/QuerySection';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonList } from '../../components/Skeleton';
 import { showErrorToast, showToast } from '../../components/toastStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme';
@@ -37,14 +36,12 @@ export function CreditsScreen({ navigation }: ScreenProps<'Credits'>): ReactElem
         }
       >
         <ScreenTitle title="Credits & plan" />
-        <QueryContent query={userQuery} skeleton={<SkeletonList variant="card" count={1} />}>
-          {(user) => <PlanCard user={user} />}
-        </QueryContent>
+        <QuerySection query={userQuery}>{(user) => <PlanCard user={user} />}</QuerySection>
 
         <SectionLabel>What things cost</SectionLabel>
-        <QueryContent query={configQuery}>
+        <QuerySection query={configQuery}>
           {({ creditCosts }) => <CostTable costs={creditCosts} />}
-        </QueryContent>
+        </QuerySection>
 
         <ListRow
           title="Credit history"

@@ -5,9 +5,8 @@ import { useCreateExport, useLatestExport, useShareExport } from '../../api/expo
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { ListRow } from '../../components/ListRow';
-import { QueryContent } from '../../components/QueryContent';
+import { QuerySection } from '../../components/QuerySection';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonList } from '../../components/Skeleton';
 import { showErrorToast } from '../../components/toastStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { ExportStatusCard } from './ExportStatusCard';
@@ -20,9 +19,9 @@ export function DataExportScreen(): ReactElement {
       subtitle={`One JSON file, with a link by email that works for ${EXPORT_LIFETIME_DAYS} days.`}
       footer={exportQuery.data !== undefined && <ExportActions exportJob={exportQuery.data} />}
     >
-      <QueryContent query={exportQuery} skeleton={<SkeletonList variant="card" count={1} />}>
+      <QuerySection query={exportQuery}>
         {(exportJob) => exportJob && <ExportStatusCard exportJob={exportJob} />}
-      </QueryContent>
+      </QuerySection>
       <View>
         <SectionLabel style={styles.label}>What’s included</SectionLabel>
         <ListRow icon="chatbubble-outline" title="Chats, with every message" />

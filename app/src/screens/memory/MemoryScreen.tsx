@@ -37,7 +37,7 @@ export function MemoryScreen(): ReactElement {
     <EmptyState
       icon="sparkles-outline"
       title="Nothing remembered yet"
-      message="As you chat, Keel notes your projects and preferences here. You can change or delete any of them."
+      message="As you chat, Keel notes your projects and preferences here."
     />
   );
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTemplates } from '../../api/templates';
 import { NotFoundState } from '../../components/NotFoundState';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { layout } from '../../theme';
 import { TemplateForm } from './TemplateForm';
 
 export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>): ReactElement {
@@ -13,20 +11,16 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>): Reac
   const template = query.data?.find(({ id }) => id === route.params.templateId);
   if (template) return <TemplateForm key={template.id} template={template} />;
   return (
-    <Screen>
-      <View style={styles.content}>
-        <QueryContent query={query}>
-          {() => (
-            <NotFoundState
-              icon="grid-outline"
-              title="This template is gone"
-              message="The Playground has others to choose from."
-            />
-          )}
-        </QueryContent>
-      </View>
-    </Screen>
+    <PlaceholderScreen>
+      <QueryContent query={query}>
+        {() => (
+          <NotFoundState
+            icon="grid-outline"
+            title="This template is gone"
+            message="The Playground has others to choose from."
+          />
+        )}
+      </QueryContent>
+    </PlaceholderScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: layout.gutter } });

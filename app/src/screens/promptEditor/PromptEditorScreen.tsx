@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useSavedPrompts } from '../../api/prompts';
 import { NotFoundState } from '../../components/NotFoundState';
+import { PlaceholderScreen } from '../../components/PlaceholderScreen';
 import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { PromptForm } from './PromptForm';
 
@@ -20,10 +20,10 @@ function SavedPromptEditor({ promptId }: { promptId: string }): ReactElement {
 
   if (prompt) return <PromptForm prompt={prompt} />;
   return (
-    <Screen>
+    <PlaceholderScreen>
       <QueryContent query={query}>
         {() => <NotFoundState icon="bookmark-outline" title="This prompt is gone" />}
       </QueryContent>
-    </Screen>
+    </PlaceholderScreen>
   );
 }

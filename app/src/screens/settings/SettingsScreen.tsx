@@ -7,11 +7,10 @@ import { formatCredits } from '../../components/formatCredits';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { openLegalLink } from '../../components/openLegalLink';
-import { QueryContent } from '../../components/QueryContent';
+import { QuerySection } from '../../components/QuerySection';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonList } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { layout } from '../../theme';
 import { DefaultPersonaRow } from './DefaultPersonaRow';
@@ -28,9 +27,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <ScreenTitle title="Settings" />
-        <QueryContent query={userQuery} skeleton={<SkeletonList variant="card" count={1} />}>
-          {(user) => <ProfileCard user={user} />}
-        </QueryContent>
+        <QuerySection query={userQuery}>{(user) => <ProfileCard user={user} />}</QuerySection>
 
         <SectionLabel>Preferences</SectionLabel>
         <DefaultPersonaRow />

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { Wordmark } from '../../components/Wordmark';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsShortWindow } from '../../theme';
 import { LegalNotice } from './LegalNotice';
 import { SignInButtons } from './SignInButtons';
 
 const MAX_COLUMN_WIDTH = 480;
 
-/** Below this height the introduction shrinks, to leave room for the legal notice. */
-const COMPACT_WINDOW_HEIGHT = 720;
 const COMPACT_WORDMARK_SIZE = 48;
 const COMPACT_TILE_SIZE = 32;
 
@@ -40,7 +38,7 @@ const BENEFITS = [
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -8,12 +8,16 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../stores/goals/clock';
+import { useGoalSyncState } from '../../stores/goals/goalSync';
 import { useTasksCompletedBetween } from '../../stores/goals/taskHooks';
 
-export function WeekCard(): ReactElement {
+export function WeekCard(): ReactElement | null {
   const navigation = useNavigation();
   const today = useToday();
   const completedTasks = useTasksCompletedBetween(getWeekStartDate(today), today);
+
+  const hasSynced = useGoalSyncState().status === 'ready';
+  if (!hasSynced) return null;
 
   return (
     <Card style={styles.card}>
@@ -33,13 +37,18 @@ export function WeekCard(): ReactElement {
           <Icon name="chevron-forward" size={16} color="accentText" />
         </Touchable>
       </View>
-      <WeekChart completedTasks={completedTasks} />
+      {completedTasks.length > 0 && (
+        <View style={styles.chart}>
+          <WeekChart completedTasks={completedTasks} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, marginTop: 10, paddingTop: 6 },
+  card: { gap: 2, marginTop: 10, paddingVertical: 6 },
+  chart: { paddingBottom: 10 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1, paddingVertical: 10 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -49,7 +49,7 @@ export function AccountabilityEntry({
           onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
           style={styles.title}
         >
-          <Text variant="heading" style={styles.titleText}>
+          <Text variant="heading" numberOfLines={3} style={styles.titleText}>
             {goal.title}
           </Text>
           <Icon name="chevron-forward" size={18} />

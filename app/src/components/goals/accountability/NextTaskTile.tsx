@@ -22,7 +22,7 @@ export function NextTaskTile({ task }: { task: Task }): ReactElement {
     <View style={styles.tile}>
       <Checkbox label={task.title} isChecked={false} onChange={() => toggleTask(task)} />
       <View style={styles.text}>
-        <Text>{task.title}</Text>
+        <Text numberOfLines={4}>{task.title}</Text>
         <Text variant="caption" color="textSecondary">
           {details || 'Your next step'}
         </Text>
