@@ -19,7 +19,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   insufficient_credits: 'Not enough credits',
   internal: 'Something went wrong on our side. Try again in a moment.',
   invalid_request: 'Keel couldn’t accept that. Check what you entered and try again.',
-  mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
+  mail_unavailable: 'We couldn’t send the email. Check the address, then try again.',
   network_unreachable: 'Can’t reach Keel. Check your connection and try again.',
   not_found: 'This is no longer available.',
   open_task_limit: 'You can have 5,000 open tasks. Finish or delete some first.',

@@ -7,6 +7,16 @@ import { applySubscriptionEvent } from './subscriptions';
 
 const LEDGER_PAGE_SIZE = 50;
 
+const webhookRoute: Route = {
+  method: 'POST',
+  path: BILLING_WEBHOOK_PATH,
+  async handle({ services, request, response }) {
+    const event = parseSubscriptionEvent(services.environment.BILLING_WEBHOOK_SECRET, request);
+    await applySubscriptionEvent(services, event);
+    response.json({});
+  },
+};
+
 export const billingRoutes: Route[] = [
   defineRoute(billingEndpoints.getCheckoutLink, async ({ services, userId, user, input }) => {
     if (user.plan === 'pro') throw new ApiError('conflict', `User ${userId} already has plan pro`);
@@ -27,15 +37,7 @@ export const billingRoutes: Route[] = [
     }),
   ),
 
-  {
-    method: 'POST',
-    path: BILLING_WEBHOOK_PATH,
-    async handle({ services, request, response }) {
-      const event = parseSubscriptionEvent(services.environment.BILLING_WEBHOOK_SECRET, request);
-      await applySubscriptionEvent(services, event);
-      response.json({});
-    },
-  },
+  webhookRoute,
 ];
 
 function buildHostedPageLink(

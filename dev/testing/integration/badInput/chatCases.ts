@@ -18,6 +18,9 @@ import { ToolUser } from '../tools/toolUser';
 import { CHANGE_CURSOR, PAGE_CURSOR, PAGED } from './accountCases';
 import { defineCase, type RouteCase } from './routeCase';
 
+/** The records of an action are read in parallel, so the 404 can name any of them. */
+const ACTION_ID_FIELD = /(conversation|message|goal|task|artifact)Id:/;
+
 async function arrangeConversation(owner: SignedInClient) {
   return { conversationId: (await owner.sendMessage()).conversation.id };
 }
@@ -53,7 +56,7 @@ function buildFollowUp({ conversationId }: Message, action: ReplyAction) {
 function defineActionCase(
   variantName: ReplyAction['type'],
   buildAction: (reply: Message, task: { goalId: string; taskId: string }) => ReplyAction,
-  fields: Pick<RouteCase, 'ownedField' | 'textFields'> = { ownedField: 'messageId' },
+  textFields: string[] = [],
 ): RouteCase {
   return defineCase(chatEndpoints.createReply, {
     variantName,
@@ -61,7 +64,8 @@ function defineActionCase(
       const { message } = await owner.sendMessage();
       return buildFollowUp(message, buildAction(message, await arrangeTask(owner, server)));
     },
-    ...fields,
+    textFields,
+    ownedField: ACTION_ID_FIELD,
     price: 1,
   });
 }
@@ -100,20 +104,14 @@ const REPLY_CASES = [
   defineActionCase(
     'edit',
     ({ id }) => ({ type: 'edit', messageId: deriveUserMessageId(id), text: 'Hi' }),
-    { ownedField: 'messageId', textFields: ['action.text'] },
+    ['action.text'],
   ),
-  defineActionCase(
-    'extract_tasks',
-    ({ id }, { goalId }) => ({
-      type: 'extract_tasks',
-      messageId: id,
-      goalId,
-    }),
-    { ownedField: 'goalId' },
-  ),
-  defineActionCase('split_task', (_reply, task) => ({ type: 'split_task', ...task }), {
-    ownedField: 'goalId',
-  }),
+  defineActionCase('extract_tasks', ({ id }, { goalId }) => ({
+    type: 'extract_tasks',
+    messageId: id,
+    goalId,
+  })),
+  defineActionCase('split_task', (_reply, task) => ({ type: 'split_task', ...task })),
   defineCase(chatEndpoints.createReply, {
     variantName: 'revise_artifact',
     async arrange(owner) {
@@ -125,7 +123,7 @@ const REPLY_CASES = [
       });
     },
     textFields: ['action.instruction'],
-    ownedField: 'artifactId',
+    ownedField: ACTION_ID_FIELD,
     price: 3,
   }),
 ];

@@ -14,8 +14,8 @@ export interface RouteCase<Request extends z.ZodType = z.ZodType> {
   optionalFields?: string[];
   /** Fields that accept any character. */
   textFields?: string[];
-  /** The field that the 404 names when another user sends the request. */
-  ownedField?: string;
+  /** The field that the 404 names when another user sends the request; a pattern if several can. */
+  ownedField?: string | RegExp;
   /** Credits that the accepted request costs. */
   price?: number;
 }

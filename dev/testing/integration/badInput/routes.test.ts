@@ -95,8 +95,8 @@ async function readResult(response) {
   return { status: response.status, text: await response.text() };
 }
 
-function buildError(status, text) {
-  return { status, text: expect.stringContaining(text) };
+function buildError(status, pattern) {
+  return { status, text: expect.stringMatching(pattern) };
 }
 
 function upperCaseIds(input) {

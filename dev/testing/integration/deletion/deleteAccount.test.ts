@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountEndpoints, deletionEndpoints, exportEndpoints } from '@keel/core';
 import { getStoragePrefix } from '@keel/functions/services/mediaStore';
 import { addDays } from 'date-fns';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendBillingEvent } from '../../../fakes/billing/sendBillingEvent';
 import { buildGoal, seedGoals } from '../../goalFixtures';
 import { startTestServer } from '../../testServer';
@@ -30,6 +30,18 @@ async function deleteAccount(client) {
 async function runFinalPass() {
   server.clock.advance({ minutes: 10 });
   await server.runMaintenance();
+}
+
+/** Against the emulator the SDK always checks revocation; in production only with `checkRevoked`. */
+async function mockProductionTokenCheck({ idToken }) {
+  const { auth } = server.services;
+  const verifyIdToken = auth.verifyIdToken.bind(auth);
+  const decodedToken = await verifyIdToken(idToken);
+  const spy = vi.spyOn(auth, 'verifyIdToken');
+  spy.mockImplementation(async (token, checkRevoked) =>
+    checkRevoked ? verifyIdToken(token, true) : decodedToken,
+  );
+  onTestFinished(() => spy.mockRestore());
 }
 
 function subscribe({ userId }, status) {
@@ -92,6 +104,7 @@ describe('account deletion', () => {
 
   it('reports the deletion to a device whose token outlives the account', async () => {
     const client = await server.createSignedInClient();
+    await mockProductionTokenCheck(client);
 
     await deleteAccount(client);
 
@@ -100,6 +113,7 @@ describe('account deletion', () => {
 
   it('does not let an old token create the User again', async () => {
     const client = await server.createSignedInClient();
+    await mockProductionTokenCheck(client);
     await deleteAccount(client);
 
     const request = client.call(accountEndpoints.createUser, { timeZone: 'UTC' });

@@ -161,6 +161,19 @@ describe('repeats and contradictions', () => {
     ]);
   });
 
+  it('refreshes an equal item that is older than the 30 latest', async () => {
+    const client = await server.createSignedInClient();
+    await extractItems(client, [{ text: 'Has a dog.' }]);
+    await seedItems(server, client, 31);
+
+    await extractItems(client, [{ text: 'has a  dog' }]);
+
+    const { items } = await client.call(memoryEndpoints.searchMemoryItems, { query: 'dog' });
+    expect(items).toMatchObject([
+      { text: 'Has a dog.', updatedAt: server.clock.now().toISOString() },
+    ]);
+  });
+
   it('keeps the text of an item that is repeated in other words', async () => {
     const client = await server.createSignedInClient();
     await extractItems(client, [{ text: 'Prefers mornings.' }]);
