@@ -79,7 +79,14 @@ describe('a launch', () => {
   });
 
   it('opens Chats when every cache is corrupt', async () => {
-    const keys = ['queries', 'reminderSettings', 'goals/metadata', 'drafts/0', 'titleIndex/0'];
+    const keys = [
+      'queries',
+      'reminderSettings',
+      'goals/metadata',
+      'drafts/0',
+      'titleIndex/0',
+      'unsentProposalStatuses',
+    ];
     await AsyncStorage.multiSet(keys.map((key) => [`account/${key}`, '{"trunc']));
 
     await launchApp();
@@ -139,6 +146,14 @@ it("applies the theme preference to the system's views", async () => {
   await act(async () => setThemePreference('dark'));
 
   expect(getServices().setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('cancels the reminders on sign-out', async () => {
+  await launchApp();
+
+  await act(signOut);
+
+  expect(getServices().notifications.clear).toHaveBeenCalledTimes(1);
 });
 
 it("shows none of one account's chats to the next", async () => {

@@ -1,14 +1,7 @@
-import {
-  chatEndpoints,
-  proposalStatusSchema,
-  proposalSchema,
-  type Message,
-  type Proposal,
-} from '@keel/core';
+import { chatEndpoints, proposalStatusSchema, type Message, type Proposal } from '@keel/core';
 import { MutationObserver } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function/noop';
 import { omit } from 'es-toolkit/object/omit';
-import { z } from 'zod';
 import { z } from 'zod';
 import { create } from 'zustand';
 import type { AccountResource } from '../session/accountResource';
@@ -21,7 +14,7 @@ import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'unsentProposalStatuses';
 
-const statusesSchema = z.record(z.string(), proposalSchema.shape.status);
+const statusesSchema = z.record(z.string(), proposalStatusSchema);
 
 type ProposalStatus = Proposal['status'];
 type StatusesByMessageId = z.output<typeof statusesSchema>;

@@ -3,7 +3,7 @@ import { deburr } from 'es-toolkit/string/deburr';
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Removes the differences that a search ignores: case, accents and the style of apostrophe. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   // A search normalises every chat title, and `deburr` visits each character in JavaScript.
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return deburr(text).toLowerCase().replaceAll('’', "'");

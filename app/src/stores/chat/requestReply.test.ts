@@ -1,5 +1,6 @@
 import { chatEndpoints, goalEndpoints, type Message, type ReplyAction } from '@keel/core';
 import { onlineManager } from '@tanstack/react-query';
+import { renderHook } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { stubEndpoint } from '../../../testing/api';
@@ -13,7 +14,7 @@ import { goalResource } from '../goals/goalResource';
 import { addTask } from '../goals/taskActions';
 import { chatResource } from './chatResource';
 import { resumeReply } from './pollReply';
-import { getActiveReply } from './replyStore';
+import { getActiveReply, useActiveReply } from './replyStore';
 import { requestReply } from './requestReply';
 import { stopReply } from './stopReply';
 
@@ -87,6 +88,20 @@ describe('streaming', () => {
     await advanceTime(1);
 
     expect([textBeforeFlush, getActiveReply(conversationId).text]).toEqual(['', 'One two']);
+  });
+
+  it('shows the streamed text in no other conversation', async () => {
+    const { stream } = await startReply();
+    stream.writeText('Hello');
+    await advanceTime(100);
+
+    const { result, unmount } = renderHook(() => [
+      useActiveReply(conversationId, ({ text }) => text),
+      useActiveReply('other-conversation', ({ text }) => text),
+    ]);
+    unmount();
+
+    expect(result.current).toEqual(['Hello', undefined]);
   });
 
   it('updates the balance from the finished event', async () => {
