@@ -10,9 +10,18 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** When defined, the chip is a radio; pass `role="checkbox"` for a multiple choice. */
   isSelected?: boolean;
+  /** True when `style` sets the width, so that the label can use all of it. */
+  hasFixedWidth?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, style, ...props }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  hasFixedWidth,
+  style,
+  ...props
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'inverseText' : 'text';
   return (
@@ -23,7 +32,14 @@ export function Chip({ label, icon, isSelected, style, ...props }: ChipProps): R
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, isSelected && styles.selected, props.disabled && styles.disabled]}>
+      <View
+        style={[
+          styles.chip,
+          hasFixedWidth && styles.fixedWidth,
+          isSelected && styles.selected,
+          props.disabled && styles.disabled,
+        ]}
+      >
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -34,7 +50,7 @@ export function Chip({ label, icon, isSelected, style, ...props }: ChipProps): R
 }
 
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,6 +64,7 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     // A dark sheet has the colour of `surface`.
     backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
   },
+  fixedWidth: { paddingHorizontal: 0 },
   selected: { borderColor: colors.inverseBackground, backgroundColor: colors.inverseBackground },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   subtitle?: string;
-  /** Current value of a setting, shown at the end of the row. */
+  /** Current value of a setting, shown beside the title, or below it when both do not fit. */
   value?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -45,26 +45,22 @@ export function ListRow({
       {icon && <Icon name={icon} color={color ?? 'textSecondary'} />}
       {leading}
       <View style={styles.text}>
-        <Text color={color} numberOfLines={numberOfLines}>
-          {title}
-        </Text>
+        <View style={!!value && styles.titleAndValue}>
+          <Text color={color} numberOfLines={numberOfLines}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
+              {value}
+            </Text>
+          )}
+        </View>
         {!!subtitle && (
           <Text variant="small" color="textSecondary" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text
-          variant="small"
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -88,5 +84,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   divider: { borderBottomWidth: 1, borderColor: colors.border },
   disabled: { opacity: opacities.disabled },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  titleAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 }));

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: layout.touchTarget,
-    paddingHorizontal: 8,
+    padding: 8,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.text,

@@ -4,6 +4,8 @@ import { createThemedStyles, layout } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const TAB_GAP = 10;
+
 interface TabsProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -17,7 +19,7 @@ export function Tabs<Value extends string>({
   onChange,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const tabCentersRef = useRef(new Map<Value, number>());
 
@@ -35,7 +37,7 @@ export function Tabs<Value extends string>({
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      <View role="tablist" style={styles.tabList}>
+      <View role="tablist" style={[styles.tabList, { gap: TAB_GAP * fontScale }]}>
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -67,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: 8,
+
     borderBottomWidth: 1,
     borderColor: colors.border,
   },

@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   // The high shrink factor leaves the space above the keyboard to the intro and the composer.
   area: { flexGrow: 1.5, flexShrink: 100 },
   content: { paddingHorizontal: layout.gutter + 16, paddingTop: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
   label: { flex: 1 },
 });

@@ -83,5 +83,9 @@ export function GoalsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 10 },
-  content: { paddingHorizontal: layout.gutter, paddingBottom: layout.floatingButtonClearance },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: layout.floatingButtonClearance,
+  },
 });

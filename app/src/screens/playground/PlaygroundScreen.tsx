@@ -105,7 +105,7 @@ export function PlaygroundScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.gutter, paddingBottom: 12 },
+  content: { flexGrow: 1, paddingHorizontal: layout.gutter, paddingBottom: 12 },
   filters: { gap: 8 },
   category: { paddingTop: 8, paddingBottom: 12 },
 });

@@ -67,6 +67,7 @@ export function RecurrenceField({
               role="checkbox"
               label={DAY_NAMES[day]?.charAt(0) ?? ''}
               aria-label={DAY_NAMES[day]}
+              hasFixedWidth
               style={styles.day}
               isSelected={daysOfWeek.includes(day)}
               onPress={() => toggleDay(day)}

@@ -90,6 +90,7 @@ export function TaskList({
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<>{header}</>}
         ListFooterComponent={<>{footer}</>}
+        ListFooterComponentStyle={styles.footer}
         refreshControl={<PullToRefresh onRefresh={syncGoals} />}
         contentContainerStyle={styles.content}
       />
@@ -100,5 +101,10 @@ export function TaskList({
 
 const styles = StyleSheet.create({
   sectionHeader: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  content: { paddingHorizontal: layout.gutter, paddingBottom: layout.floatingButtonClearance },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: layout.gutter,
+    paddingBottom: layout.floatingButtonClearance,
+  },
+  footer: { flexGrow: 1 },
 });
