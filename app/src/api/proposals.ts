@@ -1,4 +1,4 @@
-import { chatEndpoints, type Message, type Proposal } from '@keel/core';
+import { chatEndpoints, proposalStatusSchema, type Message, type Proposal } from '@keel/core';
 import { MutationObserver } from '@tanstack/react-query';
 import { noop } from 'es-toolkit/function/noop';
 import { omit } from 'es-toolkit/object/omit';
