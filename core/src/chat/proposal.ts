@@ -7,7 +7,7 @@ import {
 } from '../goals/records';
 import { calendarDateSchema, idSchema } from '../primitives';
 
-export const proposalRowSchema = z.discriminatedUnion('type', [
+const proposalRowSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('create_task'),
     taskId: idSchema,

@@ -27,7 +27,7 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export const replyFailureSchema = z.enum([
+const replyFailureSchema = z.enum([
   'interrupted',
   'timeout',
   'overloaded',

@@ -10,7 +10,7 @@ export const messageTextSchema = textSchema.max(
   'A message can hold up to 100,000 characters.',
 );
 
-export const replyActionSchema = z.discriminatedUnion('type', [
+const replyActionSchema = z.discriminatedUnion('type', [
   z
     .strictObject({
       type: z.literal('send'),

@@ -18,7 +18,7 @@ export const MAX_AUDIO_DURATION_SEC = 120;
 
 const durationSecSchema = z.int().min(1).max(MAX_AUDIO_DURATION_SEC);
 
-export const audioOptionsSchema = z.discriminatedUnion('mode', [
+const audioOptionsSchema = z.discriminatedUnion('mode', [
   /** The message text is spoken as written. */
   z.strictObject({ mode: z.literal('script') }),
   /** The model writes a script of at most `durationSec` from the message text. */

@@ -11,6 +11,8 @@ import { OPERATION_HANDLERS, type SimulatedUser } from './operationHandlers';
 import { USER_COUNT, type Operation } from './operations';
 
 const CONCURRENCY = 8;
+/** Low enough that some users run out. */
+const INITIAL_CREDITS = 80;
 const ROUND_OPERATION_COUNT = 50;
 const KILL_ROUND_INTERVAL = 4;
 const DUPLICATE_TRIGGER_INTERVAL = 10;
@@ -91,7 +93,7 @@ export class Simulation {
   }
 
   private async createUser(): Promise<SimulatedUser> {
-    const client = await this.server.createSignedInClient();
+    const client = await this.server.createSignedInClient({ credits: INITIAL_CREDITS });
     const user = { client, replies: [], isDeleted: false };
     this.users.push(user);
     return user;
