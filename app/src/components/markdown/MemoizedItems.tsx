@@ -2,8 +2,8 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-const GROUP_SIZE = 64;
-const ITEMS_PER_MOUNT_STEP = 3 * GROUP_SIZE;
+const GROUP_SIZE = 16;
+const ITEMS_PER_MOUNT_STEP = 12 * GROUP_SIZE;
 
 interface MemoizedItemsProps<Item> {
   items: Item[];
