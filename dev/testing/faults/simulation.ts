@@ -4,7 +4,8 @@ import { getServerCollection } from '@keel/functions/database/collections';
 import { runJob } from '@keel/functions/jobs/runJob';
 import { getStoragePrefix } from '@keel/functions/services/mediaStore';
 import type { Duration } from 'date-fns';
-import { chunk, forEachAsync, range } from 'es-toolkit';
+import { chunk, forEachAsync, range, retry } from 'es-toolkit';
+import { setBalance } from '../ledger';
 import type { TestServer } from '../testServer';
 import { killProcessMidReply } from './killProcessMidReply';
 import { OPERATION_HANDLERS, type SimulatedUser } from './operationHandlers';
@@ -93,7 +94,9 @@ export class Simulation {
   }
 
   private async createUser(): Promise<SimulatedUser> {
-    const client = await this.server.createSignedInClient({ credits: INITIAL_CREDITS });
+    const client = await this.server.createSignedInClient();
+    // `interceptCommits` can repeat this commit too, and the repetition fails.
+    await retry(() => setBalance(this.server.firestore, client.userId, INITIAL_CREDITS), 3);
     const user = { client, replies: [], isDeleted: false };
     this.users.push(user);
     return user;

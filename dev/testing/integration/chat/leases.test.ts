@@ -55,6 +55,10 @@ describe('a streaming reply', () => {
     const { messageId, disconnect, release } = await startHeldReply(server, client);
 
     disconnect();
+    // The stored partial text shows that the function has outlived the connection.
+    await expect
+      .poll(() => getReply(client, messageId), POLL_OPTIONS)
+      .toMatchObject({ text: 'First' });
     await release();
 
     await expect
