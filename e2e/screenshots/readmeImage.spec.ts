@@ -10,7 +10,7 @@ import {
   waitForLayout,
 } from './scenario';
 
-/** Copy it to `docs/images/screens.png` to update the README. */
+/** `docs/images/screens.png` is a compressed copy of it. */
 const OUTPUT_PATH = 'screenshots/readme.png';
 
 interface Panel {

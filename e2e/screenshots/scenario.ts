@@ -72,16 +72,20 @@ export async function openPath(page: Page, path: string): Promise<void> {
   await waitForLayout(page);
 }
 
-/** Presses the control in the topmost sheet or screen whose name starts with `name`. */
+/** Presses the control in the topmost sheet or screen whose name starts with `namePattern`. */
 export async function pressControl(
   page: Page,
-  name: string,
+  namePattern: string,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ): Promise<void> {
   await page
-    .getByRole(role, { name: new RegExp(`^${name}`) })
+    .getByRole(role, { name: new RegExp(`^${namePattern}`) })
     .last()
     .click();
+}
+
+export async function longPress(control: Locator): Promise<void> {
+  await control.click({ delay: 700 });
 }
 
 export function getSheet(page: Page, title: string): Locator {

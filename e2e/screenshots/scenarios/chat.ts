@@ -6,6 +6,7 @@ import {
   closeSheet,
   getSheet,
   launchApp,
+  longPress,
   openPath,
   pressControl,
   signInWithNewAccount,
@@ -64,7 +65,7 @@ export const chatScenarios: Record<string, Scenario> = {
     await inspect('chat/select-text', getSheet(page, 'Select text'));
     await closeSheet(page);
 
-    await getUserMessage(page, prompt).click({ delay: 700 });
+    await longPress(getUserMessage(page, prompt));
     await inspect('chat/message-menu', getSheet(page, 'Your message'));
     await pressControl(page, 'Edit and resend');
     await inspect('chat/edit-message', getSheet(page, 'Edit and resend'));

@@ -105,6 +105,12 @@ export const dataStateScenarios: Record<string, Scenario> = {
       await openPath(page, SCREEN_PATHS[screenName]);
       await inspect(`offline/${screenName}`, "You're offline.");
     }
+
+    await openPath(page, SCREEN_PATHS.today);
+    await pressControl(page, 'Easy 5 km run', 'checkbox');
+    await openPath(page, SCREEN_PATHS.settings);
+    await pressControl(page, 'Sign out');
+    await inspect('offline/sign-out', 'Sign out and lose changes?');
   },
 
   async empty(page, inspect) {

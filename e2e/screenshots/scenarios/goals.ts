@@ -15,11 +15,18 @@ export const goalScenarios: Record<string, Scenario> = {
     await openPath(page, '/today');
     await inspect('tasks/today', 'Easy 5 km run');
 
-    await pressControl(page, 'Add task');
-    await inspect('tasks/add', getSheet(page, 'New task'));
+    await pressControl(page, 'Reschedule');
+    await inspect('tasks/reschedule', getSheet(page, 'Move 1 overdue task'));
     await closeSheet(page);
 
-    await pressControl(page, 'Easy 5 km run');
+    await pressControl(page, 'Add task');
+    await inspect('tasks/add', getSheet(page, 'New task'));
+    await pressControl(page, 'Pick a date', 'radio');
+    await inspect('tasks/date-picker', getSheet(page, 'Pick a date'));
+    await closeSheet(page);
+    await closeSheet(page);
+
+    await pressControl(page, 'Review 20 flashcards');
     await inspect('tasks/edit', getSheet(page, 'Edit task'));
     await pressControl(page, 'Repeat');
     await inspect('tasks/repeat', getSheet(page, 'Repeat'));
@@ -64,6 +71,9 @@ export const goalScenarios: Record<string, Scenario> = {
     await pressControl(page, 'Active', 'radio');
     await page.getByRole('button', { name: /Launch the beta/ }).click();
     await inspect('goals/detail', 'Choose a price');
+    await pressControl(page, 'Discuss with assistant');
+    await inspect('goals/chat', 'Is my plan realistic?');
+    await pressControl(page, 'Back');
     await pressControl(page, 'Goal options');
     await inspect('goals/menu', 'Drop goal');
     await pressControl(page, 'Delete goal');

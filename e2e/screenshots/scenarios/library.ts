@@ -2,13 +2,12 @@ import {
   closeSheet,
   getSheet,
   launchApp,
+  longPress,
   openPath,
   pressControl,
   signInWithSampleData,
   type Scenario,
 } from '../scenario';
-
-const LONG_PRESS = { delay: 700 };
 
 export const libraryScenarios: Record<string, Scenario> = {
   async 'chats and memory'(page, inspect) {
@@ -17,12 +16,12 @@ export const libraryScenarios: Record<string, Scenario> = {
     await inspect('chats/list', 'Webhook retries');
 
     const conversationRow = page.getByRole('button', { name: /^Webhook retries/ });
-    await conversationRow.click(LONG_PRESS);
+    await longPress(conversationRow);
     await inspect('chats/menu', getSheet(page, 'Webhook retries'));
     await pressControl(page, 'Rename');
     await inspect('chats/rename', getSheet(page, 'Rename chat'));
     await closeSheet(page);
-    await conversationRow.click(LONG_PRESS);
+    await longPress(conversationRow);
     await pressControl(page, 'Delete');
     await inspect('chats/delete', getSheet(page, 'Delete this chat?'));
     await closeSheet(page);
@@ -55,6 +54,8 @@ export const libraryScenarios: Record<string, Scenario> = {
     await inspect('library/prompts', 'Monday check-in');
     await pressControl(page, 'Options for');
     await inspect('library/prompt-menu', getSheet(page, 'Monday check-in'));
+    await pressControl(page, 'Delete');
+    await inspect('library/prompt-delete', getSheet(page, 'Delete this prompt?'));
     await closeSheet(page);
     await pressControl(page, 'Monday check-in');
     await inspect('library/prompt-editor', 'Saved prompt');

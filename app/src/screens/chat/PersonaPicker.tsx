@@ -54,6 +54,6 @@ export function PersonaPicker({ value, onChange }: PersonaPickerProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 5, flexShrink: 1, paddingRight: 4 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 5, flexShrink: 1, marginLeft: -4 },
   name: { flexShrink: 1 },
 });
