@@ -161,7 +161,8 @@ function createNextOccurrence(
 
   if (isAfterTargetDate(editor, task, dueDate)) return;
   const { goalId, title, dueTime, contextNote, position } = task;
-  const currentTime = editor.now.toISOString();
+  // `createdAt` orders a series, so it must increase even when the phone's clock is behind.
+  const createdAtMs = Math.max(editor.now.getTime(), Date.parse(task.createdAt) + 1);
   editor.apply({
     type: 'create_task',
     recordId: getOccurrenceId(seriesId, dueDate),
@@ -176,8 +177,7 @@ function createNextOccurrence(
       postponeCount: 0,
       recurrence,
       seriesId,
-      // `createdAt` orders a series, so it must not decrease when the phone's clock is behind.
-      createdAt: currentTime > task.createdAt ? currentTime : task.createdAt,
+      createdAt: new Date(createdAtMs).toISOString(),
       deletedAt: null,
     },
   });
