@@ -38,8 +38,13 @@ async function seedConversations(api: LocalApi, client: SignedInClient, now: Dat
   const model = createFakeModelClient(api.fakesUrl);
   for (const { title, persona, ageHours, prompt, reply } of SAMPLE_CONVERSATIONS) {
     api.clock.set(subHours(now, ageHours));
-    await model.script('text', prompt, { text: reply });
-    const { conversation } = await client.sendMessage({ text: prompt, persona });
+    await model.script('text', prompt, { text: reply, times: 2 });
+    const { conversation, message } = await client.sendMessage({ text: prompt, persona });
+    // The stack's maintenance runs on the real clock, by which this reply's lease has expired.
+    if (message.status === 'failed') {
+      const action = { type: 'regenerate', messageId: message.id } as const;
+      await client.sendMessage({ conversationId: conversation.id, persona, action });
+    }
     await client.call(chatEndpoints.renameConversation, { conversationId: conversation.id, title });
   }
 }
