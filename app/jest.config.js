@@ -22,7 +22,6 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
     resolver: '<rootDir>/testing/resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

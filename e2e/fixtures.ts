@@ -69,7 +69,8 @@ export async function openDrawerItem(page: Page, name: string | RegExp): Promise
 }
 
 export const test = base.extend<{ account: SignedInClient }>({
-  extraHTTPHeaders: ({}, use) => use({ 'X-Forwarded-For': createIpAddress() }),
+  extraHTTPHeaders: ({ extraHTTPHeaders }, use) =>
+    use({ ...extraHTTPHeaders, 'X-Forwarded-For': createIpAddress() }),
 
   async page({ page }, use) {
     const uncaughtErrors: Error[] = [];
