@@ -1,7 +1,7 @@
 import { getActiveReply, updateActiveReply } from './replyStore';
 
-/** Bounds renders to about 12 a second, however many events arrive. */
-const FLUSH_INTERVAL_MS = 80;
+/** Bounds renders to 10 a second, however many events arrive. */
+const FLUSH_INTERVAL_MS = 100;
 
 export interface DeltaBuffer {
   append(field: 'text' | 'reasoning', delta: string): void;

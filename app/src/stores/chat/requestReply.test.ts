@@ -78,12 +78,12 @@ describe('streaming', () => {
     expect(getCachedTexts()).toEqual(['Hello', 'Hi']);
   });
 
-  it('applies deltas in one batch after 80 ms', async () => {
+  it('applies deltas in one batch after 100 ms', async () => {
     const { stream } = await startReply();
 
     stream.writeText('One ');
     stream.writeText('two');
-    await advanceTime(79);
+    await advanceTime(99);
     const textBeforeFlush = getActiveReply(conversationId).text;
     await advanceTime(1);
 
