@@ -162,3 +162,18 @@ test('loads older messages when scrolled to the top', async ({ page, account }) 
     });
   }).toPass();
 });
+
+test('accepts the next message after a 100,000-character paste and a malformed reply', async ({
+  page,
+}) => {
+  const marker = createMarker();
+  const malformedReply = ['>'.repeat(5_000), '- '.repeat(2_500), '[a](**'.repeat(2_500), '```js'];
+  await model.script('text', marker, { text: malformedReply.join('\n\n'), chunking: 'whole' });
+  await openNewChat(page);
+  await sendMessage(page, marker.padEnd(100_000, ' > - **[`'));
+  await waitForReplyCount(page, 1);
+
+  await sendMessage(page, 'Still there?');
+
+  await expect(getUserMessage(page, 'Still there?')).toBeVisible();
+});
