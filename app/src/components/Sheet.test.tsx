@@ -36,6 +36,14 @@ function ShareMenu({ onShare }: { onShare: () => void }) {
 beforeEach(() => jest.useFakeTimers());
 
 describe('Sheet', () => {
+  it('hides an earlier Undo toast when it opens', () => {
+    showToast('Task done', { label: 'Undo', onPress: jest.fn() });
+
+    render(<Sheet title="Tools" isOpen onClose={jest.fn()} />, renderOptions);
+
+    expect(screen.queryByText('Task done')).not.toBeOnTheScreen();
+  });
+
   it('closes on the Android back button', () => {
     const onClose = jest.fn();
     render(<Sheet title="Tools" isOpen onClose={onClose} />, renderOptions);

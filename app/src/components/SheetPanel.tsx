@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durations, layout, radii } from '../theme';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { hideActionToast } from './toastStore';
 import { useScrollOverflow } from './useScrollOverflow';
 
 const DISMISS_DISTANCE = 80;
@@ -44,6 +45,9 @@ export function SheetPanel({
     const duration = isOpen ? durations.normal : durations.fast;
     openFraction.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [isOpen, openFraction]);
+
+  // An earlier Undo would cover the sheet's rows and take their taps.
+  useEffect(() => hideActionToast(), []);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))

@@ -29,6 +29,10 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+export function hideActionToast(): void {
+  if (useToastStore.getState().toast?.action) hideToast();
+}
+
 /** Returns a function that unregisters `hostId`. */
 export function registerToastHost(hostId: string): () => void {
   useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
