@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
   },
   shortContainer: { paddingHorizontal: 12, paddingVertical: 12 },
   title: { marginTop: 4 },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 284 },
   action: { marginTop: 12, minWidth: 112 },
 });
