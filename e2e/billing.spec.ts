@@ -1,8 +1,4 @@
-import { expect, test } from './fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { expect, getButton, test } from './fixtures';
 
 test('upgrading and renewing replace the Pro credits and appear in the history', async ({
   page,
@@ -10,21 +6,24 @@ test('upgrading and renewing replace the Pro credits and appear in the history',
 }) => {
   await page.goto('/credits');
 
-  await pressButton(page, 'Upgrade to Pro');
-  await pressButton(page, 'Pay');
-  await pressButton(page, 'Manage plan');
-  await pressButton(page, 'Renew now');
-  await pressButton(page, 'Credit history');
+  await getButton(page, 'Upgrade to Pro').click();
+  await getButton(page, 'Pay').click();
+  await getButton(page, 'Manage plan').click();
+  await getButton(page, 'Renew now').click();
+  await getButton(page, 'Credit history').click();
 
   await expect(page.getByText('Unused Pro credits expired')).toBeVisible();
   expect(await account.getBalance()).toBe(5_500);
 });
 
-test('a refused payment leaves the plan unchanged and says so', async ({ page, account }) => {
+test('a refused payment leaves the plan unchanged and shows an error', async ({
+  page,
+  account,
+}) => {
   await page.goto('/credits');
 
-  await pressButton(page, 'Upgrade to Pro');
-  await pressButton(page, 'Refuse the payment');
+  await getButton(page, 'Upgrade to Pro').click();
+  await getButton(page, 'Refuse the payment').click();
 
   await expect(page.getByText('The payment didn’t go through.')).toBeVisible();
   expect(await account.getBalance()).toBe(500);

@@ -11,7 +11,16 @@ import {
   sendMessage,
   waitForReplyCount,
 } from './chatActions';
-import { createMarker, expect, firestore, model, setOffline, test } from './fixtures';
+import {
+  createMarker,
+  expect,
+  firestore,
+  JOB_TIMEOUT_MS,
+  model,
+  readStorage,
+  setOffline,
+  test,
+} from './fixtures';
 
 test(
   'labels a reply with the selected persona and stores it on the conversation',
@@ -81,7 +90,7 @@ test('shows the generated title in the list', async ({ page, account: _account }
   await goBack(page);
 
   await expect(page.getByRole('button', { name: 'Pricing review' })).toBeVisible({
-    timeout: 60_000,
+    timeout: JOB_TIMEOUT_MS,
   });
 });
 
@@ -90,7 +99,7 @@ test('keeps the draft of a conversation across a restart', async ({ page, accoun
   await page.goto(`/chat/${conversation.id}`);
   await waitForReplyCount(page, 1);
   await getComposer(page).fill('Half a thought');
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Half a');
+  await expect.poll(() => readStorage(page)).toContain('Half a');
 
   await page.reload();
 
@@ -103,9 +112,7 @@ test('opens a recent chat offline after a restart, with sending disabled', async
 }) => {
   const { conversation } = await account.sendMessage({ text: 'Plan my week' });
   await page.goto(`/chat/${conversation.id}`);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('assistant\\",\\"text');
+  await expect.poll(() => readStorage(page)).toContain('assistant\\",\\"text');
   await setOffline(page, true);
 
   await page.reload();

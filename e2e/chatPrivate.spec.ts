@@ -1,11 +1,12 @@
-import { memoryEndpoints } from '@keel/core';
-import type { Page } from '@playwright/test';
 import { getComposer, goBack, openNewChat, sendMessage, waitForReplyCount } from './chatActions';
-import { expect, openDrawerItem, test } from './fixtures';
-
-function readStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
-}
+import {
+  expect,
+  JOB_TIMEOUT_MS,
+  listMemoryTexts,
+  openDrawerItem,
+  readStorage,
+  test,
+} from './fixtures';
 
 test(
   'creates no memory from a private chat and leaves it out of the Library',
@@ -17,11 +18,11 @@ test(
     await sendMessage(page, 'I prefer mornings');
     await waitForReplyCount(page, 1);
 
-    // The later fact shows that extraction has had its turn.
+    // The item of this later message shows that the extraction jobs have run.
     await account.sendMessage({ text: 'I live in Oslo' });
-    const listMemoryTexts = async () =>
-      (await account.call(memoryEndpoints.listMemoryItems, {})).items.map(({ text }) => text);
-    await expect.poll(listMemoryTexts, { timeout: 60_000 }).toEqual(['Lives in Oslo.']);
+    await expect
+      .poll(() => listMemoryTexts(account), { timeout: JOB_TIMEOUT_MS })
+      .toEqual(['Lives in Oslo.']);
     await page.goto('/');
     await expect(page.getByRole('button', { name: 'Private chat' })).toBeVisible();
     await openDrawerItem(page, 'Library');

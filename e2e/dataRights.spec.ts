@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getStoragePrefix } from '@keel/functions/services/mediaStore';
 import { buildGoal, buildTask, seedGoals } from '../dev/testing/goalFixtures';
-import { adminAuth, expect, firestore, media, test } from './fixtures';
+import { adminAuth, expect, firestore, JOB_TIMEOUT_MS, media, test } from './fixtures';
 
 test(
   'an export goes from queued to ready and holds everything except private chats',
@@ -21,7 +21,9 @@ test(
     await page.getByRole('button', { name: 'Export my data' }).click();
     await expect(page.getByText('Preparing your export')).toBeVisible();
     await media.clearFaults(prefix);
-    await expect(page.getByText('We emailed you the link.')).toBeVisible();
+    await expect(page.getByText('We emailed you the link.')).toBeVisible({
+      timeout: JOB_TIMEOUT_MS,
+    });
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: 'Share file' }).click();
 
@@ -43,6 +45,8 @@ test('deleting the account signs out and removes the Auth user', async ({ page, 
 
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   await expect
-    .poll(async () => (await adminAuth.getUsers([{ uid: account.userId }])).users)
+    .poll(async () => (await adminAuth.getUsers([{ uid: account.userId }])).users, {
+      timeout: JOB_TIMEOUT_MS,
+    })
     .toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { test as base, expect, type Page } from '@playwright/test';
+import { memoryEndpoints } from '@keel/core';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { initializeApp as initializeAdminApp } from 'firebase-admin/app';
 import { getAuth as getAdminAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -14,6 +15,9 @@ import { createIpAddress } from '../dev/functions/apiClient';
 import { TEST_ADDRESSES } from '../dev/stack/testStack';
 
 export { expect };
+
+/** A background job can wait for the Functions emulator to start a process. */
+export const JOB_TIMEOUT_MS = 60_000;
 
 const adminApp = initializeAdminApp({ projectId: PROJECT_ID }, 'e2e');
 export const adminAuth = getAdminAuth(adminApp);
@@ -61,6 +65,19 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
     window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
     Reflect.get(navigator, 'connection')?.dispatchEvent(new Event('change'));
   }, isOffline);
+}
+
+export function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+}
+
+export async function listMemoryTexts(account: SignedInClient): Promise<string[]> {
+  const { items } = await account.call(memoryEndpoints.listMemoryItems, {});
+  return items.map(({ text }) => text);
+}
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
 }
 
 export async function openDrawerItem(page: Page, name: string | RegExp): Promise<void> {

@@ -9,7 +9,7 @@ function scriptProposal(match: string, changes: object): Promise<unknown> {
   });
 }
 
-test('goes from unstructured text to a plan, through drift, and back on track', async ({
+test('creates a goal from a proposal, raises its drift, and clears it on a completion', async ({
   page,
   account,
 }) => {

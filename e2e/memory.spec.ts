@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { memoryEndpoints } from '@keel/core';
 import type { SignedInClient } from '../dev/functions/accounts';
-import { expect, test } from './fixtures';
-
-async function listTexts(account: SignedInClient) {
-  const { items } = await account.call(memoryEndpoints.listMemoryItems, {});
-  return items.map(({ text }) => text);
-}
+import { expect, JOB_TIMEOUT_MS, listMemoryTexts, test } from './fixtures';
 
 function addItem(account: SignedInClient, text: string) {
   return account.call(memoryEndpoints.createMemoryItem, {
@@ -18,9 +13,13 @@ function addItem(account: SignedInClient, text: string) {
 
 test('replaces a contradicted item and links to its conversation', async ({ page, account }) => {
   await account.sendMessage({ text: 'I live in Oslo' });
-  await expect.poll(() => listTexts(account)).toEqual(['Lives in Oslo.']);
+  await expect
+    .poll(() => listMemoryTexts(account), { timeout: JOB_TIMEOUT_MS })
+    .toEqual(['Lives in Oslo.']);
   const { conversation } = await account.sendMessage({ text: 'I moved to Lima' });
-  await expect.poll(() => listTexts(account)).toEqual(['Lives in Lima.']);
+  await expect
+    .poll(() => listMemoryTexts(account), { timeout: JOB_TIMEOUT_MS })
+    .toEqual(['Lives in Lima.']);
 
   await page.goto('/memory');
   await page.getByRole('button', { name: 'Lives in Lima.' }).click();
@@ -60,5 +59,5 @@ test('deletes all items after confirmation', async ({ page, account }) => {
   await page.getByRole('button', { name: 'Delete all', exact: true }).click();
 
   await expect(page.getByText('Nothing remembered yet')).toBeVisible();
-  expect(await listTexts(account)).toEqual([]);
+  await expect.poll(() => listMemoryTexts(account)).toEqual([]);
 });

@@ -9,6 +9,7 @@ import {
   firestore,
   inbox,
   openDrawerItem,
+  readStorage,
   setOffline,
   test,
 } from './fixtures';
@@ -127,14 +128,13 @@ test('an invalid provider token shows an inline error', async ({ page }) => {
 });
 
 test('signing out leaves nothing of the account in storage', async ({ page, account }) => {
-  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await page.goto('/');
-  await expect.poll(readStorage).toContain('account/queries');
+  await expect.poll(() => readStorage(page)).toContain('account/queries');
 
   await signOut(page);
 
-  await expect.poll(readStorage).not.toContain(account.email);
-  expect(await readStorage()).not.toContain('account/');
+  await expect.poll(() => readStorage(page)).not.toContain(account.email);
+  expect(await readStorage(page)).not.toContain('account/');
 });
 
 test('a disabled Auth user is signed out', async ({ page, account }) => {

@@ -10,11 +10,7 @@ import {
   sendMessage,
   waitForReplyCount,
 } from './chatActions';
-import { createMarker, expect, model, openDrawerItem, test } from './fixtures';
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { createMarker, expect, getButton, model, openDrawerItem, test } from './fixtures';
 
 async function expectImageLoaded(container: Locator): Promise<void> {
   await expect(container.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
