@@ -6,7 +6,7 @@ import { toolSchema } from '../tools/toolRequest';
 export const SIGNUP_CREDITS = 500;
 export const PRO_CREDITS_PER_PERIOD = 5_000;
 
-export const planSchema = z.enum(['free', 'pro']);
+const planSchema = z.enum(['free', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
 
 export const userSchema = z.object({

@@ -5,7 +5,7 @@ import { fileLinkSchema } from '../tools/records';
 
 export const EXPORT_LIFETIME_DAYS = 7;
 
-export const exportJobSchema = z.object({
+const exportJobSchema = z.object({
   id: idSchema,
   status: z.enum(['queued', 'ready', 'failed']),
   emailStatus: z.enum(['pending', 'sent', 'failed']),

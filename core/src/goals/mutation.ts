@@ -3,8 +3,8 @@ import { idSchema, instantSchema } from '../primitives';
 import { goalSchema, taskSchema, type Goal, type Task } from './records';
 
 /** The fields that a phone writes. `lastProgressAt` and `done` are derived from them. */
-export const goalFieldsSchema = goalSchema.omit({ id: true, lastProgressAt: true }).strict();
-export const taskFieldsSchema = taskSchema.omit({ id: true, done: true }).strict();
+const goalFieldsSchema = goalSchema.omit({ id: true, lastProgressAt: true }).strict();
+const taskFieldsSchema = taskSchema.omit({ id: true, done: true }).strict();
 export type GoalFields = z.infer<typeof goalFieldsSchema>;
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 

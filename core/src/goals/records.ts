@@ -26,7 +26,7 @@ export const contextNoteSchema = textSchema.max(
   `Keep the note to ${LIMITS.contextNoteLength} characters.`,
 );
 
-export const goalStatusSchema = z.enum(['active', 'done', 'dropped']);
+const goalStatusSchema = z.enum(['active', 'done', 'dropped']);
 export type GoalStatus = z.infer<typeof goalStatusSchema>;
 
 export const driftReasonSchema = z.enum(['target_date_passed', 'no_recent_progress']);
@@ -47,7 +47,7 @@ export const goalSchema = z.object({
 });
 export type Goal = z.infer<typeof goalSchema>;
 
-export const recurrenceSchema = z.discriminatedUnion('frequency', [
+const recurrenceSchema = z.discriminatedUnion('frequency', [
   z.strictObject({ frequency: z.literal('daily') }),
   z.strictObject({ frequency: z.literal('weekdays') }),
   /** `daysOfWeek` uses 0 for Sunday. */

@@ -11,7 +11,7 @@ import { DRIFT_DAY_COUNT } from '../goals/drift';
 import type { DriftReason, Goal, Task } from '../goals/records';
 
 /** iOS keeps only this many pending notifications for an app. */
-export const MAX_PENDING_REMINDER_COUNT = 64;
+const MAX_PENDING_REMINDER_COUNT = 64;
 
 export const REMINDER_TIMES = {
   morningSummary: '08:00',
