@@ -55,6 +55,6 @@ export function sendMessage(streams: ReplyStream[], text: string): Promise<Reply
 }
 
 /** Runs `write`, which writes to a reply stream, and lets the app read it. */
-export function deliver(write: () => void): Promise<void> {
+export function deliverEvents(write: () => void): Promise<void> {
   return act(async () => write());
 }

@@ -41,8 +41,9 @@ runCommand(async () => {
   const [selectedName, ...filters] = process.argv.slice(2);
   for (const name of selectedName ? [selectedName] : DEFAULT_SUITE_NAMES) {
     const runSuite = SUITES[name];
-    if (!runSuite)
+    if (!runSuite) {
       throw new Error(`Unknown suite "${name}". Use ${Object.keys(SUITES).join(', ')}.`);
+    }
     await runSuite(filters);
   }
 });

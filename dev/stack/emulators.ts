@@ -56,8 +56,9 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await new Promise<void>((resolve) => {
     createInterface(emulators.all as Readable).on('line', (coloredLine) => {
       const line = stripVTControlCharacters(coloredLine);
-      if (FUNCTION_LOG_PATTERN.test(line) || /^(Error|⬢ +functions)/.test(line))
+      if (FUNCTION_LOG_PATTERN.test(line) || /^(Error|⬢ +functions)/.test(line)) {
         console.error(line);
+      }
       if (line.includes('All emulators ready')) resolve();
     });
   });

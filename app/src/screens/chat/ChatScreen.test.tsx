@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { stubEndpoint } from '../../../testing/api';
 import {
-  deliver,
+  deliverEvents,
   renderNewChat,
   renderStoredChat,
   sendMessage,
@@ -126,7 +126,7 @@ describe('the composer', () => {
     const { streams } = await renderNewChat();
     const stream = await sendMessage(streams, 'Hello');
 
-    await deliver(() => stream.reject('insufficient_credits'));
+    await deliverEvents(() => stream.reject('insufficient_credits'));
 
     expect(await screen.findByText('Not enough credits')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
@@ -135,7 +135,7 @@ describe('the composer', () => {
   it('links insufficient credits to the Credits screen', async () => {
     const { streams, navigation } = await renderNewChat();
     const stream = await sendMessage(streams, 'Hello');
-    await deliver(() => stream.reject('insufficient_credits'));
+    await deliverEvents(() => stream.reject('insufficient_credits'));
 
     fireEvent.press(await screen.findByRole('button', { name: 'Upgrade' }));
 
@@ -146,7 +146,7 @@ describe('the composer', () => {
     const stopReply = stubEndpoint(chatEndpoints.stopReply, () => ({}));
     const { streams } = await renderNewChat();
     const stream = await sendMessage(streams, 'Hello');
-    await deliver(() => stream.start());
+    await deliverEvents(() => stream.start());
 
     fireEvent.press(screen.getByRole('button', { name: 'Stop' }));
 
@@ -167,7 +167,7 @@ describe('messages', () => {
     const { streams } = await renderNewChat();
     const stream = await sendMessage(streams, 'Hello');
 
-    await deliver(() => {
+    await deliverEvents(() => {
       stream.start();
       stream.writeText('So far');
       stream.disconnect();

@@ -25,11 +25,15 @@ export function composeProposal({ userText, userData }: Prompt): ReplyContent | 
     [];
   if (command === 'Turn this into tasks') {
     const newTasks = scheduleTasks(extractTaskTitles(subject), userData);
-    return propose('Here are the tasks I see in that. Keep the ones you want.', { newTasks });
+    return buildProposalReply('Here are the tasks I see in that. Keep the ones you want.', {
+      newTasks,
+    });
   }
   if (command) {
     const newTasks = scheduleTasks(composeFirstSteps(subject), userData);
-    return propose('None of these takes more than 20 minutes. Start with the first.', { newTasks });
+    return buildProposalReply('None of these takes more than 20 minutes. Start with the first.', {
+      newTasks,
+    });
   }
   return composeTaskUpdate(userText, userData) ?? composePlan(userText, userData);
 }
@@ -43,11 +47,11 @@ function composeTaskUpdate(text: string, { tasks, today }: UserData): ReplyConte
   if (/\b(?:move|push|postpone|reschedule)\b/i.test(text)) {
     const dueDate = addCalendarDays(today, /next week/i.test(text) ? 7 : 1);
     const reply = `I can move **${task.title}**. What will be different on that day?`;
-    return propose(reply, { rescheduledTasks: [{ taskId: task.id, dueDate }] });
+    return buildProposalReply(reply, { rescheduledTasks: [{ taskId: task.id, dueDate }] });
   }
   if (!COMPLETION_PATTERN.test(text)) return null;
   const reply = `That’s real progress. Shall I mark **${task.title}** as done?`;
-  return propose(reply, { completedTaskIds: [task.id] });
+  return buildProposalReply(reply, { completedTaskIds: [task.id] });
 }
 
 function composePlan(text: string, userData: UserData): ReplyContent | null {
@@ -64,7 +68,7 @@ function composePlan(text: string, userData: UserData): ReplyContent | null {
     reason: reason ? upperFirst(reason) : null,
     targetDate: addCalendarDays(today, 21),
   };
-  return propose(
+  return buildProposalReply(
     'There’s one goal in there, and the rest are steps toward it. I’ve put them in order, with the first one today. Change anything that doesn’t fit.',
     {
       newGoal: goalId ? null : newGoal,
@@ -112,6 +116,6 @@ function scheduleTasks(titles: string[], { today }: UserData): object[] {
   }));
 }
 
-function propose(text: string, changes: object): ReplyContent {
+function buildProposalReply(text: string, changes: object): ReplyContent {
   return { text, functionCalls: [{ name: 'propose_changes', arguments: changes }] };
 }

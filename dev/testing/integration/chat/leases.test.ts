@@ -95,7 +95,7 @@ describe('a streaming reply', () => {
   });
 });
 
-describe('a reply whose function died', () => {
+describe('a reply whose function was killed', () => {
   const FAILED = { status: 'failed', failure: 'interrupted', creditsCharged: 0 };
 
   async function arrangeExpiredLease() {

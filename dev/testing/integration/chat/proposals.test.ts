@@ -7,7 +7,7 @@ import { captureModelRequest, sendScripted, storeGoal, storeTask } from './chatF
 
 const server = await startTestServer();
 
-function propose(changes: unknown, text = 'Here you go.') {
+function buildProposalReply(changes: unknown, text = 'Here you go.') {
   return { text, functionCalls: [{ name: 'propose_changes', arguments: changes }] };
 }
 
@@ -19,7 +19,7 @@ describe('a proposal', () => {
       newTasks: [{ title: 'Buy shoes', dueDate: '2030-01-05' }],
     };
 
-    const { proposal } = (await sendScripted(server, client, propose(changes))).message;
+    const { proposal } = (await sendScripted(server, client, buildProposalReply(changes))).message;
 
     expect(proposal).toMatchObject({
       status: 'pending',
@@ -35,7 +35,7 @@ describe('a proposal', () => {
     const { message } = await sendScripted(
       server,
       client,
-      propose({ completedTaskIds: [task.id] }),
+      buildProposalReply({ completedTaskIds: [task.id] }),
     );
 
     expect(message.proposal?.rows).toEqual([
@@ -55,7 +55,7 @@ describe('a proposal', () => {
       rescheduledTasks: [{ taskId: task.id, dueDate: '2030-01-05' }],
     };
 
-    const { message } = await sendScripted(server, client, propose(changes));
+    const { message } = await sendScripted(server, client, buildProposalReply(changes));
 
     expect(message.proposal?.rows).toEqual([
       { type: 'reschedule_task', taskId: task.id, title: 'Send the deck', dueDate: '2030-01-05' },
@@ -70,7 +70,7 @@ describe('a proposal', () => {
   ])('with %s is dropped and the reply stays', async (_name, changes) => {
     const client = await server.createSignedInClient();
 
-    const { message } = await sendScripted(server, client, propose(changes));
+    const { message } = await sendScripted(server, client, buildProposalReply(changes));
 
     expect(message).toMatchObject({ status: 'done', text: 'Here you go.', proposal: null });
   });
@@ -81,7 +81,7 @@ describe('a proposal', () => {
     const { message } = await sendScripted(
       server,
       client,
-      propose({ newGoal: { title: 'Run' } }, ''),
+      buildProposalReply({ newGoal: { title: 'Run' } }, ''),
     );
 
     expect(message.text).toBe(
@@ -92,7 +92,11 @@ describe('a proposal', () => {
   it('appears in later history with its status', async () => {
     const client = await server.createSignedInClient();
     const changes = { newTasks: [{ title: 'Buy shoes' }] };
-    const { message, conversation } = await sendScripted(server, client, propose(changes));
+    const { message, conversation } = await sendScripted(
+      server,
+      client,
+      buildProposalReply(changes),
+    );
     await client.call(chatEndpoints.setProposalStatus, {
       messageId: message.id,
       status: 'accepted',
@@ -110,7 +114,7 @@ describe('extract_tasks', () => {
     const goal = await storeGoal(server, client);
     const marker = randomUUID();
     const source = await sendScripted(server, client, { text: `${'Intro. '.repeat(50)}${marker}` });
-    await server.model.script('text', marker, propose(changes, ''));
+    await server.model.script('text', marker, buildProposalReply(changes, ''));
     const state = await client.sendMessage({
       conversationId: source.conversation.id,
       action: { type: 'extract_tasks', messageId: source.message.id, goalId: goal.id },
@@ -147,7 +151,11 @@ describe('split_task', () => {
     const client = await server.createSignedInClient();
     const goal = await storeGoal(server, client);
     const task = await storeTask(server, client, { goalId: goal.id, title: randomUUID() });
-    await server.model.script('text', task.title, propose({ newTasks: [{ title: 'Open it' }] }));
+    await server.model.script(
+      'text',
+      task.title,
+      buildProposalReply({ newTasks: [{ title: 'Open it' }] }),
+    );
 
     const { message, credits } = await client.sendMessage({
       action: { type: 'split_task', goalId: goal.id, taskId: task.id },

@@ -30,7 +30,7 @@ function startPeriod(client: SignedInClient, periodEnd = '2099-01-01T00:00:00.00
   );
 }
 
-function endPro(client: SignedInClient) {
+function endProPeriod(client: SignedInClient) {
   return changePlan(client, null, (transaction, user) =>
     expireProCredits(server.services, transaction, user),
   );
@@ -79,9 +79,9 @@ describe('parallel requests', () => {
 describe('refunds', () => {
   it('apply once when a reply is settled twice', async () => {
     const client = await server.createSignedInClient();
-    const settle = await reserveSixCredits(client);
+    const settleCharge = await reserveSixCredits(client);
 
-    const results = await Promise.all([settle(FAILURE), settle(FAILURE)]);
+    const results = await Promise.all([settleCharge(FAILURE), settleCharge(FAILURE)]);
 
     expect(results.toSorted()).toEqual([false, true]);
     expect(await readTotals(client)).toMatchObject({ credits: 500, ledgerSum: 500 });
@@ -92,9 +92,9 @@ describe('refunds', () => {
     { cost: 9, credits: 494 },
   ])('leave $credits credits when a reservation of 6 costs $cost', async ({ cost, credits }) => {
     const client = await server.createSignedInClient();
-    const settle = await reserveSixCredits(client);
+    const settleCharge = await reserveSixCredits(client);
 
-    await settle({ status: 'done', cost, content: { text: 'Done' } });
+    await settleCharge({ status: 'done', cost, content: { text: 'Done' } });
 
     expect(await readTotals(client)).toMatchObject({ credits, ledgerSum: credits });
   });
@@ -111,7 +111,7 @@ describe('Pro credits', () => {
     const client = await createProClient();
     await client.sendMessage();
 
-    await endPro(client);
+    await endProPeriod(client);
 
     expect(await readTotals(client)).toEqual({ credits: 500, proCredits: 0, ledgerSum: 500 });
     expect(await server.readLedger(client.userId)).toContainEqual(
@@ -138,19 +138,19 @@ describe('Pro credits', () => {
 
   it('are refunded as Pro credits within the period', async () => {
     const client = await createProClient();
-    const settle = await reserveSixCredits(client);
+    const settleCharge = await reserveSixCredits(client);
 
-    await settle(FAILURE);
+    await settleCharge(FAILURE);
 
     expect(await readTotals(client)).toEqual({ credits: 5500, proCredits: 5000, ledgerSum: 5500 });
   });
 
   it('are refunded in full after the period has ended', async () => {
     const client = await createProClient();
-    const settle = await reserveSixCredits(client);
-    await endPro(client);
+    const settleCharge = await reserveSixCredits(client);
+    await endProPeriod(client);
 
-    await settle(FAILURE);
+    await settleCharge(FAILURE);
 
     expect(await readTotals(client)).toEqual({ credits: 506, proCredits: 0, ledgerSum: 506 });
   });
@@ -158,9 +158,9 @@ describe('Pro credits', () => {
   it('pay for the kept part of a partly refunded reservation', async () => {
     const client = await createProClient();
     await getUserReference(server.firestore, client.userId).update({ proCredits: 4 });
-    const settle = await reserveSixCredits(client);
+    const settleCharge = await reserveSixCredits(client);
 
-    await settle({ status: 'done', cost: 3, content: { text: 'Done' } });
+    await settleCharge({ status: 'done', cost: 3, content: { text: 'Done' } });
 
     expect(await readTotals(client)).toMatchObject({ credits: 5_497, proCredits: 1 });
   });

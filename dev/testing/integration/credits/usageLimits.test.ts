@@ -8,7 +8,7 @@ import { sendScripted, startHeldReply } from '../chat/chatFixtures';
 const server = await startTestServer();
 
 /** Creates a user who is one event below the limit that `field` counts. */
-async function createClientWith29(field: 'recentRequestTimes' | 'recentRefundTimes') {
+async function createClientBelowLimit(field: 'recentRequestTimes' | 'recentRefundTimes') {
   const client = await server.createSignedInClient();
   const times = Array(29).fill(server.clock.now().toISOString());
   await getUserReference(server.firestore, client.userId).update({ [field]: times });
@@ -17,14 +17,14 @@ async function createClientWith29(field: 'recentRequestTimes' | 'recentRefundTim
 
 describe('30 paid requests a minute', () => {
   it('blocks the 31st, counting a refunded one', async () => {
-    const client = await createClientWith29('recentRequestTimes');
+    const client = await createClientBelowLimit('recentRequestTimes');
     await sendScripted(server, client, { status: 500 });
 
     await expect(client.sendMessage()).rejects.toMatchObject({ code: 'paid_request_limit' });
   });
 
   it('admits a request a minute later', async () => {
-    const client = await createClientWith29('recentRequestTimes');
+    const client = await createClientBelowLimit('recentRequestTimes');
     await client.sendMessage();
 
     server.clock.advance({ minutes: 1 });
@@ -35,7 +35,7 @@ describe('30 paid requests a minute', () => {
 
 describe('30 provoked refunds a day', () => {
   it('pays the 30th and then blocks before the provider is called', async () => {
-    const client = await createClientWith29('recentRefundTimes');
+    const client = await createClientBelowLimit('recentRefundTimes');
     const { text, credits } = await sendScripted(server, client, { refusal: 'No' });
 
     await expect(client.sendMessage({ text })).rejects.toMatchObject({ code: 'refund_limit' });
@@ -49,7 +49,7 @@ describe('30 provoked refunds a day', () => {
     ['reasoning without an answer', 'text', { reasoning: 'It is 42.' }, { tool: 'thinking' }],
     ['a cut-off artifact', 'text', { ending: 'length' }, { tool: 'artifact', kind: 'code' }],
   ] as const)('counts %s', async (_name, kind, behavior, toolRequest) => {
-    const client = await createClientWith29('recentRefundTimes');
+    const client = await createClientBelowLimit('recentRefundTimes');
     const text = crypto.randomUUID();
     await server.model.script(kind, text, behavior as Behavior);
     await client.sendMessage({ text, toolRequest });
@@ -58,7 +58,7 @@ describe('30 provoked refunds a day', () => {
   });
 
   it('counts a Stop before any text', async () => {
-    const client = await createClientWith29('recentRefundTimes');
+    const client = await createClientBelowLimit('recentRefundTimes');
     const reply = await startHeldReply(server, client, { replyText: '' });
     await client.call(chatEndpoints.stopReply, { messageId: reply.messageId });
     await reply.waitUntilFinished();
@@ -67,14 +67,14 @@ describe('30 provoked refunds a day', () => {
   });
 
   it('does not count a failure of the provider', async () => {
-    const client = await createClientWith29('recentRefundTimes');
+    const client = await createClientBelowLimit('recentRefundTimes');
     await sendScripted(server, client, { status: 500 });
 
     expect((await client.sendMessage()).message.status).toBe('done');
   });
 
   it('admits a request 24 hours later', async () => {
-    const client = await createClientWith29('recentRefundTimes');
+    const client = await createClientBelowLimit('recentRefundTimes');
     await sendScripted(server, client, { refusal: 'No' });
 
     server.clock.advance({ hours: 24 });

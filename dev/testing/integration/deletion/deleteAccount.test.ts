@@ -44,7 +44,7 @@ async function mockProductionTokenCheck({ idToken }) {
   onTestFinished(() => spy.mockRestore());
 }
 
-function subscribe({ userId }, status) {
+function setSubscriptionStatus({ userId }, status) {
   return sendBillingEvent(server.url, { userId, status, periodEnd: addDays(new Date(), 30) });
 }
 
@@ -146,14 +146,14 @@ describe('account deletion', () => {
 
   it('is refused while Pro renews', async () => {
     const client = await server.createSignedInClient();
-    await subscribe(client, 'active');
+    await setSubscriptionStatus(client, 'active');
 
     await expect(deleteAccount(client)).rejects.toMatchObject({ code: 'subscription_active' });
   });
 
   it('is accepted once Pro is cancelled', async () => {
     const client = await server.createSignedInClient();
-    await subscribe(client, 'cancelled');
+    await setSubscriptionStatus(client, 'cancelled');
 
     await deleteAccount(client);
 

@@ -87,10 +87,12 @@ describe('stored files', () => {
     expect(await user.listFiles()).toEqual([]);
   });
 
-  it('deletes a file whose function died before it wrote the record', async () => {
+  it('deletes a file whose function was killed before it wrote the record', async () => {
     const file = { bytes: Buffer.from('Notes'), mimeType: 'text/plain' };
-    const crash = () => Promise.reject(new Error('Process killed'));
-    await expect(storeFile(server.services, user.client.userId, file, crash)).rejects.toThrow();
+    const failRecordWrite = () => Promise.reject(new Error('Process killed'));
+    await expect(
+      storeFile(server.services, user.client.userId, file, failRecordWrite),
+    ).rejects.toThrow();
 
     server.clock.advance({ minutes: 15 });
     await server.runMaintenance();

@@ -2,7 +2,7 @@ import { chatEndpoints, promptEndpoints } from '@keel/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { stubEndpoint } from '../../../../testing/api';
-import { deliver, renderStoredChat, waitForStream } from '../../../../testing/chat';
+import { deliverEvents, renderStoredChat, waitForStream } from '../../../../testing/chat';
 import { buildGoal, setGoalRecords } from '../../../../testing/goals';
 import { chatResource } from '../../../stores/chat/chatResource';
 
@@ -93,7 +93,7 @@ it('hides a reply while it is regenerated', async () => {
 
   await pressItem('Regenerate');
   const stream = await waitForStream(streams);
-  await deliver(() => stream.start({ replacesMessageId: messages[3].id }));
+  await deliverEvents(() => stream.start({ replacesMessageId: messages[3].id }));
 
   expect(screen.queryByText('Last answer')).toBeNull();
 });
