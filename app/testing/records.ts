@@ -1,4 +1,11 @@
-import type { AppConfig, Conversation, ListedMemoryItem, Message, User } from '@keel/core';
+import {
+  DEFAULT_MESSAGE_FIELDS,
+  type AppConfig,
+  type Conversation,
+  type ListedMemoryItem,
+  type Message,
+  type User,
+} from '@keel/core';
 import { randomUUID } from 'expo-crypto';
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -82,6 +89,7 @@ export function buildConversation(overrides: Partial<Conversation> = {}): Conver
 
 export function buildMessage(overrides: Partial<Message> = {}): Message {
   return {
+    ...DEFAULT_MESSAGE_FIELDS,
     id: randomUUID(),
     conversationId: randomUUID(),
     role: 'assistant',
@@ -89,18 +97,8 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     tool: 'none',
     persona: 'companion',
     status: 'done',
-    failure: null,
-    truncation: null,
     price: 1,
     creditsCharged: 1,
-    replacesMessageId: null,
-    reasoning: null,
-    sources: [],
-    media: null,
-    artifact: null,
-    attachments: [],
-    proposal: null,
-    driftingGoals: [],
     createdAt: new Date().toISOString(),
     ...overrides,
   };

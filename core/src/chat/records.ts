@@ -68,3 +68,19 @@ export const messageSchema = z.object({
   createdAt: instantSchema,
 });
 export type Message = z.infer<typeof messageSchema>;
+
+/** The fields of a message that has no charge, failure or content besides its text. */
+export const DEFAULT_MESSAGE_FIELDS = {
+  failure: null,
+  truncation: null,
+  price: 0,
+  creditsCharged: 0,
+  replacesMessageId: null,
+  reasoning: null,
+  sources: [],
+  media: null,
+  artifact: null,
+  attachments: [],
+  proposal: null,
+  driftingGoals: [],
+} satisfies Partial<Message>;

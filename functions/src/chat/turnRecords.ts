@@ -1,4 +1,4 @@
-import { ApiError, type Message, type ReplyRequest } from '@keel/core';
+import { ApiError, DEFAULT_MESSAGE_FIELDS, type ReplyRequest } from '@keel/core';
 import { addHours, addMilliseconds, max } from 'date-fns';
 import type { Reservation } from '../credits/ledger';
 import type { PromptPlan, TurnPlan } from './planTurn';
@@ -9,17 +9,6 @@ import { getLeaseExpiry } from './replyLease';
 const PRIVATE_TITLE = 'Private chat';
 const PRIVATE_LIFETIME_HOURS = 24;
 const PROVISIONAL_TITLE_LENGTH = 60;
-
-const EMPTY_CONTENT = {
-  failure: null,
-  truncation: null,
-  reasoning: null,
-  sources: [],
-  media: null,
-  artifact: null,
-  proposal: null,
-  driftingGoals: [],
-} satisfies Partial<Message>;
 
 /** The records that an accepted request writes. `userMessage` is null for a repeated turn. */
 export interface TurnRecords {
@@ -102,7 +91,7 @@ function buildUserMessage(
   startTime: Date,
 ): StoredUserMessage {
   return {
-    ...EMPTY_CONTENT,
+    ...DEFAULT_MESSAGE_FIELDS,
     id: plan.userMessageId,
     conversationId,
     role: 'user',
@@ -111,9 +100,6 @@ function buildUserMessage(
     tool: plan.toolRequest.tool,
     persona,
     status: 'done',
-    price: 0,
-    creditsCharged: 0,
-    replacesMessageId: null,
     createdAt: startTime.toISOString(),
     turn: buildTurn(plan, startTime),
   };
@@ -130,12 +116,11 @@ function buildReply(
   // A Retry extracts only if its first attempt would have, so text sent during a pause stays out.
   const isUnextracted = previousReply ? !isPreviousDone && previousReply.shouldExtractMemory : true;
   return {
-    ...EMPTY_CONTENT,
+    ...DEFAULT_MESSAGE_FIELDS,
     id: request.requestId,
     conversationId: conversation.id,
     role: 'assistant',
     text: '',
-    attachments: [],
     tool: turn.toolRequest.tool,
     persona: request.persona,
     status: 'streaming',

@@ -1,8 +1,14 @@
-import { deriveUserMessageId, type Message, type ReplyRequest } from '@keel/core';
+import {
+  DEFAULT_MESSAGE_FIELDS,
+  deriveUserMessageId,
+  type Message,
+  type ReplyRequest,
+} from '@keel/core';
 import type { PendingRequest } from '../../../stores/chat/replyStore';
 
 function createPlaceholder(request: ReplyRequest, fields: Partial<Message>): Message {
   return {
+    ...DEFAULT_MESSAGE_FIELDS,
     id: request.requestId,
     conversationId: request.conversationId,
     role: 'assistant',
@@ -10,18 +16,6 @@ function createPlaceholder(request: ReplyRequest, fields: Partial<Message>): Mes
     tool: request.action.type === 'send' ? request.action.toolRequest.tool : 'none',
     persona: request.persona,
     status: 'streaming',
-    failure: null,
-    truncation: null,
-    price: 0,
-    creditsCharged: 0,
-    replacesMessageId: null,
-    reasoning: null,
-    sources: [],
-    media: null,
-    artifact: null,
-    attachments: [],
-    proposal: null,
-    driftingGoals: [],
     createdAt: new Date().toISOString(),
     ...fields,
   };
