@@ -99,7 +99,7 @@ export async function buildExportFile(
     memoryItems: await readRecords('memoryItems', memoryItemSchema),
     savedPrompts: await readRecords('savedPrompts', savedPromptSchema),
     creditLedger: sortBy(await readRecords('creditLedger', ledgerEntrySchema), ['createdAt']),
-    reports: await readConversationRecords('reports', exportedReportSchema),
+    reports: await readRecords('reports', exportedReportSchema),
   };
   return JSON.stringify(exportFile, null, 2);
 }

@@ -111,6 +111,15 @@ describe('export file', () => {
     },
   );
 
+  it('holds a report that outlasts its conversation', async () => {
+    const client = await server.createSignedInClient();
+    const { conversation, message } = await client.sendMessage();
+    await client.call(chatEndpoints.reportReply, { messageId: message.id, reason: 'inaccurate' });
+    await client.call(chatEndpoints.deleteConversation, { conversationId: conversation.id });
+
+    expect((await downloadExport(client)).reports).toMatchObject([{ reason: 'inaccurate' }]);
+  });
+
   it('links media that opens without signing in', async () => {
     const client = await server.createSignedInClient();
     await client.sendMessage({ toolRequest: { tool: 'image' } });
